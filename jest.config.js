@@ -1,0 +1,60 @@
+process.env.TZ = 'UTC';
+
+/** Packages that ship only ES modules or untranspiled React Native source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  '@noble',
+  '@scure',
+  '@tanstack/(react-table|table-core|react-store|store)',
+  'kysely/',
+  'uuid',
+];
+
+const commonConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+};
+
+function buildIgnorePatterns(packages) {
+  return [`/node_modules/(?!${packages.join('|')})`, '/node_modules/@react-native/babel-preset/'];
+}
+
+const babelTransform = ['babel-jest', { presets: ['expo/internal/babel-preset'] }];
+
+function createScreenProject(platform, testMatch) {
+  return {
+    ...commonConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: { '\\.mjs$': babelTransform },
+    transformIgnorePatterns: buildIgnorePatterns([...TRANSFORMED_PACKAGES, 'immer', 'lucide-react-native']),
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,test,scripts}/**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': babelTransform },
+      transformIgnorePatterns: buildIgnorePatterns(TRANSFORMED_PACKAGES),
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpPropertyTests.js'],
+    },
+    createScreenProject('ios', ['<rootDir>/{src,test}/**/*.test.tsx']),
+    createScreenProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
+  ],
+};
