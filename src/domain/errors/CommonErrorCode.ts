@@ -1,0 +1,31 @@
+export const VALIDATION_ERROR_CODES = [
+  'inputInvalid',
+  'valueRequired',
+  'textTooLong',
+  'numberInvalid',
+  'numberNegative',
+  'numberNotPositive',
+  'numberTooLarge',
+  'dateInvalid',
+] as const;
+
+export type CommonErrorCode =
+  | (typeof VALIDATION_ERROR_CODES)[number]
+  | 'storageFull'
+  | 'databaseCorrupt'
+  | 'databaseTooNew'
+  | 'operationCanceled'
+  | 'ownerRoleRequired'
+  | 'proRequired'
+  | 'productLimitReached'
+  | 'barcodeInUse'
+  | 'categoryNameInUse'
+  | 'batchesExceedQuantity'
+  | 'shiftNotOpen'
+  | 'shiftAlreadyOpen'
+  | 'dateConfirmationRequired'
+  | 'discountExceedsTotal'
+  | 'paymentsDoNotMatchTotal'
+  | 'tenderedBelowAmount'
+  | 'customerRequired'
+  | 'creditLimitExceeded';

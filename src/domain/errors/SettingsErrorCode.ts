@@ -1,0 +1,6 @@
+export type SettingsErrorCode =
+  | 'businessAlreadyExists'
+  | 'currencyExponentMismatch'
+  | 'vatRateAlreadyExists'
+  | 'vatRateIsDefault'
+  | 'vatRateInUse';

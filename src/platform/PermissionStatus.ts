@@ -1,0 +1,2 @@
+/** `requestable`: the system prompt can be shown. `blocked`: only the system settings can grant it. */
+export type PermissionStatus = 'granted' | 'requestable' | 'blocked';

@@ -1,0 +1,4 @@
+export interface Sound {
+  /** Never throws: missing feedback must not interrupt a sale. */
+  playScanBeep: () => void;
+}

@@ -1,0 +1,34 @@
+import { withTimeout } from 'es-toolkit/promise';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+import type { Printer, PrintJob } from '../Printer';
+
+/** expo-print has no timeout of its own. */
+const RENDER_TIMEOUT_MS = 60_000;
+
+function toPrintOptions(job: PrintJob) {
+  return { html: job.html, width: job.pageWidthPoints, height: job.pageHeightPoints };
+}
+
+/** iOS rejects with this code when the user closes the dialog; Android resolves. */
+function isCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
+export const expoPrinter: Printer = {
+  async renderPdf(job) {
+    const { uri } = await withTimeout(() => printToFileAsync(toPrintOptions(job)), RENDER_TIMEOUT_MS);
+    const file = new File(uri);
+    const bytes = await file.bytes();
+    file.delete();
+    return bytes;
+  },
+  async openPrintDialog(job) {
+    try {
+      await printAsync(toPrintOptions(job));
+    } catch (error) {
+      if (!isCancellation(error)) throw error;
+    }
+  },
+};

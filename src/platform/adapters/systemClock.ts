@@ -1,0 +1,6 @@
+import type { Clock } from '../Clock';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  getUtcOffsetMinutes: (epochMs) => 0 - new Date(epochMs).getTimezoneOffset(),
+};
