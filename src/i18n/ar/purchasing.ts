@@ -1,0 +1,6 @@
+import type { purchasing as source } from '../en/purchasing';
+import type { Translation } from '../Translation';
+
+export const purchasing: Translation<typeof source, 'ar'> = {
+  errors: {},
+};

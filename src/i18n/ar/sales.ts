@@ -1,0 +1,6 @@
+import type { sales as source } from '../en/sales';
+import type { Translation } from '../Translation';
+
+export const sales: Translation<typeof source, 'ar'> = {
+  errors: {},
+};

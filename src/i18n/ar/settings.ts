@@ -1,0 +1,67 @@
+import type { settings as source } from '../en/settings';
+import type { Translation } from '../Translation';
+
+export const settings: Translation<typeof source, 'ar'> = {
+  welcome: {
+    title: 'متجرك كله\nفي جيبك',
+    message: 'المبيعات والمخزون وديون العملاء.\nبلا حساب وبلا إنترنت.',
+    createHint: 'ابدأ البيع خلال دقيقة',
+    join: 'الانضمام بدعوة',
+    joinHint: 'امسح الرمز من هاتف صاحب المتجر',
+    restorePrompt: 'لديك متجر بالفعل؟',
+    restore: 'استعادة',
+  },
+  createBusiness: 'إنشاء متجر',
+  createBusinessTitle: 'متجرك',
+  businessName: 'اسم المتجر',
+  businessNameExample: 'بقالة الورد',
+  language: 'اللغة',
+  currency: 'العملة',
+  searchCurrency: 'ابحث بالاسم أو الرمز',
+  changeCurrency: 'تغيير العملة',
+  changeCurrencyMessage:
+    'لن تُحوَّل المبالغ، بل ستظهر بعملة {{currencyName}} فقط. تبقى أرقام الأسعار والديون والمبيعات السابقة كما هي.',
+  defaultVatRate: 'نسبة الضريبة الافتراضية',
+  defaultVatRateHint: 'الأسعار شاملة الضريبة. اتركها 0 إن كنت لا تحصّلها.',
+  sections: {
+    business: 'المتجر',
+    counter: 'عند الصندوق',
+    data: 'بياناتك',
+    staff: 'الموظفون والهواتف',
+    phone: 'هذا الهاتف',
+  },
+  theme: 'المظهر',
+  themes: {
+    system: 'تلقائي',
+    light: 'فاتح',
+    dark: 'داكن',
+  },
+  vatRates: 'نسب الضريبة',
+  vatRatesHint: 'تأخذ الأصناف الجديدة النسبة الافتراضية. إذا كانت كل النسب 0 تُخفى الضريبة من التطبيق.',
+  addVatRate: 'إضافة نسبة ضريبة',
+  default: 'افتراضية',
+  makeDefault: 'جعلها افتراضية',
+  receipt: 'الإيصال',
+  scaleLabels: 'ملصقات الميزان',
+  cashRounding: 'تقريب النقد',
+  cashRoundingExample: '{{amount, money}} تصبح {{roundedAmount, money}}',
+  off: 'متوقف',
+  backup: 'النسخ الاحتياطي والاستعادة',
+  importExport: 'الاستيراد والتصدير',
+  dataTransfer: 'نقل البيانات',
+  sync: 'المزامنة مع هاتف آخر',
+  inviteDevice: 'دعوة جهاز',
+  devices: 'الهواتف',
+  alerts: 'التنبيهات',
+  about: {
+    title: 'حول التطبيق',
+  },
+  errors: {
+    businessAlreadyExists: 'يوجد متجر على هذا الهاتف بالفعل.',
+    currencyExponentMismatch:
+      'عدد الخانات العشرية في {{nextCode}} يختلف عن {{currentCode}}، وهذا سيغيّر قيمة مبالغك المحفوظة.',
+    vatRateAlreadyExists: 'هذه النسبة موجودة بالفعل.',
+    vatRateIsDefault: 'اجعل نسبة أخرى افتراضية أولًا.',
+    vatRateInUse: 'الصنف {{productName}} ما زال يستخدم هذه النسبة.',
+  },
+};

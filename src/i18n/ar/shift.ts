@@ -1,0 +1,6 @@
+import type { shift as source } from '../en/shift';
+import type { Translation } from '../Translation';
+
+export const shift: Translation<typeof source, 'ar'> = {
+  errors: {},
+};

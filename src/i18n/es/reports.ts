@@ -1,0 +1,6 @@
+import type { reports as source } from '../en/reports';
+import type { Translation } from '../Translation';
+
+export const reports: Translation<typeof source, 'es'> = {
+  errors: {},
+};

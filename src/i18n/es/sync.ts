@@ -1,0 +1,6 @@
+import type { sync as source } from '../en/sync';
+import type { Translation } from '../Translation';
+
+export const sync: Translation<typeof source, 'es'> = {
+  errors: {},
+};

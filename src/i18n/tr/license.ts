@@ -1,0 +1,6 @@
+import type { license as source } from '../en/license';
+import type { Translation } from '../Translation';
+
+export const license: Translation<typeof source, 'tr'> = {
+  errors: {},
+};

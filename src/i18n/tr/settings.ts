@@ -1,0 +1,67 @@
+import type { settings as source } from '../en/settings';
+import type { Translation } from '../Translation';
+
+export const settings: Translation<typeof source, 'tr'> = {
+  welcome: {
+    title: 'Bütün dükkânınız\ncebinizde',
+    message: 'Satış, stok ve veresiye defteri.\nHesap yok. İnternet gerekmez.',
+    createHint: 'Bir dakikada satışa başlayın',
+    join: 'Davetle katıl',
+    joinHint: 'İşletme sahibinin telefonundaki kodu okutun',
+    restorePrompt: 'İşletmeniz zaten var mı?',
+    restore: 'Geri yükle',
+  },
+  createBusiness: 'İşletme oluştur',
+  createBusinessTitle: 'İşletmeniz',
+  businessName: 'İşletme adı',
+  businessNameExample: 'Gül Bakkal',
+  language: 'Dil',
+  currency: 'Para birimi',
+  searchCurrency: 'Ad ya da kodla ara',
+  changeCurrency: 'Para birimini değiştir',
+  changeCurrencyMessage:
+    'Tutarlar çevrilmez, yalnızca {{currencyName}} olarak gösterilir. Fiyatlar, borçlar ve eski satışlar aynı rakamda kalır.',
+  defaultVatRate: 'Varsayılan KDV oranı',
+  defaultVatRateHint: 'Fiyatlara KDV dahildir. KDV uygulamıyorsanız 0 bırakın.',
+  sections: {
+    business: 'İşletme',
+    counter: 'Kasada',
+    data: 'Verileriniz',
+    staff: 'Personel ve telefonlar',
+    phone: 'Bu telefon',
+  },
+  theme: 'Tema',
+  themes: {
+    system: 'Otomatik',
+    light: 'Açık',
+    dark: 'Koyu',
+  },
+  vatRates: 'KDV oranları',
+  vatRatesHint: 'Yeni ürünler varsayılan oranı alır. Bütün oranlar 0 iken KDV uygulamada görünmez.',
+  addVatRate: 'KDV oranı ekle',
+  default: 'Varsayılan',
+  makeDefault: 'Varsayılan yap',
+  receipt: 'Fiş',
+  scaleLabels: 'Terazi etiketleri',
+  cashRounding: 'Nakit yuvarlama',
+  cashRoundingExample: '{{amount, money}} yerine {{roundedAmount, money}}',
+  off: 'Kapalı',
+  backup: 'Yedekleme ve geri yükleme',
+  importExport: 'İçe ve dışa aktarma',
+  dataTransfer: 'Veri aktarımı',
+  sync: 'Başka telefonla eşitle',
+  inviteDevice: 'Cihaz davet et',
+  devices: 'Telefonlar',
+  alerts: 'Uyarılar',
+  about: {
+    title: 'Hakkında',
+  },
+  errors: {
+    businessAlreadyExists: 'Bu telefonda zaten bir işletme var.',
+    currencyExponentMismatch:
+      '{{nextCode}} ile {{currentCode}} farklı sayıda ondalık basamak kullanıyor; kayıtlı tutarlarınızın değeri değişirdi.',
+    vatRateAlreadyExists: 'Bu oran zaten var.',
+    vatRateIsDefault: 'Önce başka bir oranı varsayılan yapın.',
+    vatRateInUse: '{{productName}} hâlâ bu oranı kullanıyor.',
+  },
+};

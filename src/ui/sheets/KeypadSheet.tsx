@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '../Button';
+import { Sheet } from './Sheet';
+import { Keypad } from '../keypad/Keypad';
+import { KeypadDisplay } from '../keypad/KeypadDisplay';
+import type { KeypadInput } from '../keypad/useKeypadInput';
+
+export interface KeypadSheetProps {
+  title: string;
+  input: KeypadInput;
+  /** Shown below the typed number. */
+  caption?: string;
+  submitLabel: string;
+  /** Defaults to true once a number is typed. With nothing typed, onSubmit receives 0. */
+  canSubmit?: boolean;
+  /** The caller closes the sheet. An error is shown inside it. */
+  onSubmit: (value: number) => unknown;
+  onClose: () => void;
+  hasUnsavedChanges?: boolean;
+  /** Shown between the number and the keypad. */
+  children?: ReactNode;
+}
+
+export function KeypadSheet({
+  input,
+  caption,
+  submitLabel,
+  canSubmit = input.value !== null,
+  onSubmit,
+  children,
+  ...props
+}: KeypadSheetProps) {
+  // The system keyboard replaces the keypad while a text field among children has focus.
+  const isSystemKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <Sheet
+      {...props}
+      footer={
+        <>
+          {!isSystemKeyboardVisible && <Keypad input={input} />}
+          <Button label={submitLabel} disabled={!canSubmit} onPress={() => onSubmit(input.value ?? 0)} />
+        </>
+      }
+    >
+      <KeypadDisplay input={input} caption={caption} />
+      {children}
+    </Sheet>
+  );
+}
