@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { createExpoAdapters } from '@/platform/adapters/createExpoAdapters';
+
+import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { DevLayout } from './DevLayout';
+import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
+import { intlDeviceLocale } from './intlDeviceLocale';
+
+const adapters = {
+  ...createExpoAdapters(),
+  deviceLocale: intlDeviceLocale,
+  ...(Platform.OS === 'web' && createBrowserAdapters()),
+};
+const barcodeScanner = createFakeBarcodeScanner(adapters.barcodeScanner);
+const dependencies = { ...adapters, barcodeScanner };
+
+function Layout({ children }: { children: ReactNode }) {
+  return <DevLayout barcodeScanner={barcodeScanner}>{children}</DevLayout>;
+}
+
+registerRootComponent(() => <App dependencies={dependencies} Layout={Layout} />);

@@ -1,0 +1,24 @@
+import path from 'node:path';
+
+import BetterSqlite from 'better-sqlite3';
+
+import type { SqliteConnection, SqliteDriver } from '@/platform/SqliteDriver';
+
+/** Opens real SQLite under Node. Like iOS, it binds every number as a double; it rejects booleans. */
+export function openNodeSqliteConnection(filePath: string): SqliteConnection {
+  const database = new BetterSqlite(filePath);
+  return {
+    async query(statementText, parameters) {
+      const statement = database.prepare(statementText);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
+    isInTransaction: async () => database.inTransaction,
+    close: async () => void database.close(),
+  };
+}
+
+export function createNodeSqliteDriver(databaseDirectory: string): SqliteDriver {
+  return { open: async (fileName) => openNodeSqliteConnection(path.join(databaseDirectory, fileName)) };
+}

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error('Chromium not found on PATH: install it or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export function getLaunchOptions(args: string[] = []) {
+  return { executablePath: findChromium(), args };
+}

@@ -1,0 +1,97 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import { chromium, type Browser } from '@playwright/test';
+
+import { getLaunchOptions } from './browser/launchOptions';
+import { PreviewApp } from './browser/PreviewApp';
+import { startPreviewServer } from './browser/startPreviewServer';
+import type { Scenario } from './screenshots/Scenario';
+import { VARIANTS, type Variant } from './screenshots/variants';
+
+const USAGE =
+  'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--scenarios PATTERN] [--variants en,dark,ar,tr,es,tablet]';
+const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots/scenarios');
+const RENDER_DELAY_MS = 450;
+
+async function loadScenarios(): Promise<Scenario[]> {
+  const moduleUrls = readdirSync(SCENARIO_DIRECTORY).map(
+    (fileName) => pathToFileURL(path.join(SCENARIO_DIRECTORY, fileName)).href,
+  );
+  const modules = await Promise.all(
+    moduleUrls.map((url) => import(url) as Promise<{ scenarios: Scenario[] }>),
+  );
+  return modules.flatMap((module) => module.scenarios);
+}
+
+interface CaptureTarget {
+  browser: Browser;
+  previewUrl: string;
+  outputDirectory: string;
+}
+
+async function runScenario(
+  scenario: Scenario,
+  variant: Variant,
+  { browser, previewUrl, outputDirectory }: CaptureTarget,
+) {
+  const { locale, colorScheme, viewport } = variant;
+  const page = await browser.newPage({
+    locale,
+    colorScheme,
+    viewport,
+    deviceScaleFactor: 1.5,
+    reducedMotion: 'reduce',
+  });
+  page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.message}`));
+
+  async function captureScreen(stateName: string) {
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({
+      path: path.join(outputDirectory, variant.name, `${scenario.name}-${stateName}.png`),
+    });
+  }
+
+  try {
+    const app = new PreviewApp(page, variant.language);
+    await app.open(previewUrl);
+    if (scenario.shop !== 'none') await app.loadDemoShop({ hasHistory: scenario.shop === 'demo' });
+    await scenario.run(app, captureScreen);
+    console.log(`Captured: scenario=${scenario.name}, variant=${variant.name}`);
+  } catch (error) {
+    console.error(`Failed: scenario=${scenario.name}, variant=${variant.name}`, error);
+    await captureScreen('failure');
+    process.exitCode = 1;
+  } finally {
+    await page.close();
+  }
+}
+
+async function captureScreenshots() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { scenarios: { type: 'string', default: '' }, variants: { type: 'string' } },
+  });
+  const [outputDirectory] = positionals;
+  if (!outputDirectory) throw new Error(USAGE);
+  const scenarios = (await loadScenarios()).filter((scenario) =>
+    new RegExp(values.scenarios).test(scenario.name),
+  );
+  const variants = VARIANTS.filter((variant) => values.variants?.split(',').includes(variant.name) ?? true);
+
+  const browser = await chromium.launch(getLaunchOptions());
+  const server = await startPreviewServer();
+  try {
+    for (const variant of variants) {
+      for (const scenario of scenarios)
+        await runScenario(scenario, variant, { browser, previewUrl: server.url, outputDirectory });
+    }
+  } finally {
+    server.stop();
+    await browser.close();
+  }
+}
+
+void captureScreenshots();

@@ -1,0 +1,3 @@
+export type AlertsRoutes = {
+  AlertSettings: undefined;
+};

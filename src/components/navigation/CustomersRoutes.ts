@@ -1,0 +1,5 @@
+export type CustomersRoutes = {
+  Customers: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId: string } | undefined;
+};

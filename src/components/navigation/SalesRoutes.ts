@@ -1,0 +1,6 @@
+export type SalesRoutes = {
+  SalesHistory: undefined;
+  /** saleId is the document id of a sale, refund or void. */
+  SaleDetail: { saleId: string };
+  ReceiptSettings: undefined;
+};

@@ -1,0 +1,5 @@
+export type SellRoutes = {
+  Sell: undefined;
+  Payment: undefined;
+  ScaleLabelSettings: undefined;
+};

@@ -1,0 +1,5 @@
+export type ShiftRoutes = {
+  Shift: undefined;
+  ShiftHistory: undefined;
+  ShiftSummary: { shiftId: string };
+};

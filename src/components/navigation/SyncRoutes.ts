@@ -1,0 +1,6 @@
+export type SyncRoutes = {
+  Devices: undefined;
+  InviteDevice: undefined;
+  JoinBusiness: undefined;
+  Sync: undefined;
+};

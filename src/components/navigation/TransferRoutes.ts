@@ -1,0 +1,4 @@
+export type TransferRoutes = {
+  DataTransfer: undefined;
+  ReceiveTransfer: undefined;
+};

@@ -1,0 +1,3 @@
+import type { FeatureScreens } from '@/components/navigation/Routes';
+
+export const syncScreens: FeatureScreens = { insideTabs: {}, aboveTabs: {} };
