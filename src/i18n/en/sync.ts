@@ -1,3 +1,4 @@
 export const sync = {
+  unnamedDevice: 'Phone {{code}}',
   errors: {},
 };

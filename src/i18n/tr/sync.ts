@@ -2,5 +2,6 @@ import type { sync as source } from '../en/sync';
 import type { Translation } from '../Translation';
 
 export const sync: Translation<typeof source, 'tr'> = {
+  unnamedDevice: 'Telefon {{code}}',
   errors: {},
 };
