@@ -1,0 +1,15 @@
+/**
+ * Text that a spreadsheet would run as a formula, or convert to a number that loses leading zeros or
+ * turns into `8.69E+12`. Leading apostrophes are matched too, so that marking is reversible.
+ */
+const UNSAFE_TEXT_PATTERN = /^'*(?:\s*[=+\-@]|[\t\r]|0\d+$|\d{12,}$|\d+e\d+$)/i;
+
+/** Prefixes unsafe text with an apostrophe, which makes a spreadsheet keep it as text. */
+export function addTextMarker(text: string): string {
+  return UNSAFE_TEXT_PATTERN.test(text) ? `'${text}` : text;
+}
+
+/** The inverse of addTextMarker. */
+export function removeTextMarker(text: string): string {
+  return text.startsWith("'") && UNSAFE_TEXT_PATTERN.test(text) ? text.slice(1) : text;
+}
