@@ -1,1 +1,1 @@
-export type PurchasingErrorCode = never;
+export type PurchasingErrorCode = 'supplierRequired';
