@@ -1,1 +1,1 @@
-export type StockErrorCode = never;
+export type StockErrorCode = 'lossExceedsStock' | 'categoryNotEmpty';

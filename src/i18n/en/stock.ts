@@ -1,3 +1,6 @@
 export const stock = {
-  errors: {},
+  errors: {
+    lossExceedsStock: 'That is more than you have in stock',
+    categoryNotEmpty: "Move this category's products to another one first",
+  },
 };

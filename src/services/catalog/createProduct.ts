@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit/math';
 
 import { toFlag } from '@/database/schema/columnSchemas';
 import type { MasterRows } from '@/database/schema/masterTables';
-import { DomainError } from '@/domain/errors/DomainError';
 import { creditAccount, debitAccount } from '@/domain/ledger';
 import { parseInput } from '@/domain/parseInput';
 import type { StockChange } from '@/domain/stockMovement';
@@ -13,6 +12,7 @@ import { getBusiness } from '../business/getBusiness';
 import { ensureVatRates } from '../business/vatRates';
 import { requireProductCapacity } from '../license/productCapacity';
 import type { ServiceContext } from '../ServiceContext';
+import { requireBatchesWithinQuantity } from './requireBatchesWithinQuantity';
 import { requireUnusedBarcodes } from './requireUnusedBarcodes';
 import { requireOwnerRole } from '../session/role';
 import { StockMovementBuilder } from '../stock/StockMovementBuilder';
@@ -33,9 +33,7 @@ async function recordOpeningStock(
     trackedProducts.map((product) => ({ product, state: { quantity: 0, value: 0, batches: [] } })),
   );
   for (const { id, quantity, batches } of trackedProducts) {
-    if (sumBy(batches, (batch) => batch.quantity) > Math.max(quantity, 0)) {
-      throw new DomainError('batchesExceedQuantity', { field: 'batches' });
-    }
+    requireBatchesWithinQuantity(batches, quantity);
     if (quantity === 0) continue;
     const change: StockChange =
       quantity > 0 ? { type: 'increase', quantity, batches } : { type: 'decrease', quantity: -quantity };

@@ -1,40 +1,54 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
-import { containsSearchTerms } from '@/database/sqlFragments';
-import { getBarcodeKey } from '@/domain/barcode';
+import type { StockFilter } from '@/domain/stockStatus';
 
+import { getCurrentDate } from '../getCurrentDate';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
+import { buildSearchCondition } from './buildSearchCondition';
 import { selectProductSummaries, type ProductSummary } from './productSummary';
+import { buildStockFilterConditions } from '../stock/buildStockFilterConditions';
 
 type ProductCursor = Pick<ProductSummary, 'searchText' | 'id'>;
 
 interface ListProductsInput {
-  /** Words of the name or SKU in any order, or a barcode. */
+  /** Words of the name or SKU in any order, or a whole or partial barcode. */
   query?: string;
   categoryId?: string | null;
   isFavorite?: boolean;
+  filter?: StockFilter;
   cursor?: ProductCursor | null;
-}
-
-function matchesQuery(query: string): RawBuilder<SqlBool> {
-  return sql`(${containsSearchTerms('product.searchText', query)}
-    or product.id in (select productId from barcode where lookupKey = ${getBarcodeKey(query)} and isArchived = 0))`;
 }
 
 /** Returns a page of active products in name order. */
 export async function listProducts(
-  { database }: ServiceContext,
-  { query, categoryId, isFavorite, cursor }: ListProductsInput,
+  { database, clock }: ServiceContext,
+  { query, categoryId, isFavorite, filter = 'all', cursor }: ListProductsInput,
 ): Promise<Page<ProductSummary, ProductCursor>> {
-  let products = selectProductSummaries(database).where('product.isArchived', '=', 0);
-  if (query) products = products.where(matchesQuery(query));
-  if (categoryId) products = products.where('product.categoryId', '=', categoryId);
-  if (isFavorite) products = products.where('product.isFavorite', '=', 1);
-  if (cursor)
-    products = products.where(
+  // Selecting only ids lets a search read a covering index. SQLite drops the join unless filter uses it.
+  let productIds = database
+    .selectFrom('product')
+    .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
+    .select('product.id')
+    .where('product.isArchived', '=', 0)
+    .where(buildStockFilterConditions(getCurrentDate(clock))[filter]);
+  if (query) productIds = productIds.where(await buildSearchCondition(database, query));
+  if (categoryId) productIds = productIds.where('product.categoryId', '=', categoryId);
+  if (isFavorite) productIds = productIds.where('product.isFavorite', '=', 1);
+  if (cursor) {
+    productIds = productIds.where(
       sql<SqlBool>`(product.searchText, product.id) > (${cursor.searchText}, ${cursor.id})`,
     );
-  const rows = await products.orderBy('product.searchText').orderBy('product.id').limit(PAGE_SIZE).execute();
+  }
+
+  const rows = await selectProductSummaries(database)
+    .where(
+      'product.id',
+      'in',
+      productIds.orderBy('product.searchText').orderBy('product.id').limit(PAGE_SIZE),
+    )
+    .orderBy('product.searchText')
+    .orderBy('product.id')
+    .execute();
   return createPage(rows, ({ searchText, id }) => ({ searchText, id }));
 }

@@ -15,7 +15,7 @@ import {
 import type { ServiceContext } from '../ServiceContext';
 import type { DraftRow } from '../writePath/appendDocument';
 
-interface ProductStock {
+export interface ProductStock {
   product: MasterRows['product'];
   state: StockState;
 }
