@@ -1,1 +1,1 @@
-export type SalesErrorCode = never;
+export type SalesErrorCode = 'saleAlreadyVoided' | 'saleHasRefund' | 'saleOutsideShift' | 'refundExceedsSale';

@@ -1,3 +1,42 @@
 export const shift = {
+  title: 'Shift',
+  open: 'Open shift',
+  close: 'Close shift',
+  openingFloat: 'Opening float',
+  openingFloatHint: 'How much cash is in the drawer now?',
+  lastCounted: 'Counted at the last close: {{amount, money}}',
+  dateCheck: {
+    title: 'Is the date right?',
+    hint: 'If it is wrong, correct it in the phone’s settings first, or your sales will go under the wrong day.',
+    confirm: 'The date is right',
+  },
+  cashTotals: {
+    sale: 'Cash sales',
+    refund: 'Cash refunds',
+    void: 'Voided cash sales',
+    customerPayment: 'Debts paid in cash',
+    supplierPayment: 'Paid to suppliers',
+    delivery: 'Deliveries paid in cash',
+  },
+  salesTotals: {
+    grossSales: 'Sold',
+    refundTotal: 'Refunds',
+    voidTotal: 'Voided sales',
+    roundingTotal: 'Cash rounding',
+  },
+  reasons: {
+    expense: 'Expense',
+    owner: 'Personal',
+    safeOrBank: 'Safe or bank',
+    otherIncome: 'Other income',
+  },
+  summary: 'Shift summary',
+  expectedCash: 'Expected cash',
+  countedCash: 'Counted cash',
+  difference: 'Difference',
+  status: {
+    open: 'Open',
+    notCounted: 'Not counted',
+  },
   errors: {},
 };
