@@ -1,1 +1,7 @@
-export type CustomersErrorCode = never;
+export type CustomersErrorCode =
+  | 'paymentExceedsBalance'
+  | 'paymentAlreadyReversed'
+  | 'documentNotPayment'
+  | 'writeOffExceedsBalance'
+  | 'balanceUnchanged'
+  | 'balanceNotZero';

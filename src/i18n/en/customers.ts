@@ -1,3 +1,31 @@
 export const customers = {
-  errors: {},
+  search: 'Name or phone',
+  phone: 'Phone',
+  owedSince: 'Owed since {{date}}',
+  nothingOwed: 'Nothing owed',
+  overLimit: 'Over limit',
+  customer: {
+    inDebt: 'Owes you',
+    inCredit: 'In credit',
+    new: 'New customer',
+    choose: 'Choose a customer',
+    noneYet: 'No customers yet',
+  },
+  supplier: {
+    inDebt: 'You owe',
+    inCredit: 'Owes you',
+    new: 'New supplier',
+    choose: 'Choose a supplier',
+    noneYet: 'No suppliers yet',
+    label: 'Supplier',
+    none: 'No supplier',
+  },
+  errors: {
+    paymentExceedsBalance: 'A payment can’t be more than the {{debt, money}} owed.',
+    paymentAlreadyReversed: 'This payment has already been reversed.',
+    documentNotPayment: 'Only a payment can be reversed.',
+    writeOffExceedsBalance: 'The debt is only {{debt, money}}',
+    balanceUnchanged: 'This is already the balance',
+    balanceNotZero: 'The balance must be zero before archiving.',
+  },
 };

@@ -1,19 +1,9 @@
-import { sql } from 'kysely';
-
-import type { MasterRows } from '@/database/schema/masterTables';
-import type { Money } from '@/domain/money';
-
+import { getParty, type Party } from '../parties/getParty';
 import type { ServiceContext } from '../ServiceContext';
 
 /** A positive balance is owed to the shop. */
-export type Customer = MasterRows['customer'] & { balance: Money };
+export type Customer = Party;
 
-export function getCustomer({ database }: ServiceContext, input: { customerId: string }): Promise<Customer> {
-  return database
-    .selectFrom('customer')
-    .leftJoin('partyBalance', 'partyBalance.partyId', 'customer.id')
-    .selectAll('customer')
-    .select(sql<Money>`coalesce(balance, 0)`.as('balance'))
-    .where('customer.id', '=', input.customerId)
-    .executeTakeFirstOrThrow();
+export function getCustomer(context: ServiceContext, input: { customerId: string }): Promise<Customer> {
+  return getParty(context, { partyType: 'customer', partyId: input.customerId });
 }
