@@ -1,16 +1,18 @@
+import { sql } from 'kysely';
 import * as v from 'valibot';
 
+import type { Database } from '@/database/Database';
 import type { MasterRows } from '@/database/schema/masterTables';
 import { CATALOG_ICON_NAMES, TINTS } from '@/domain/appearance';
 import { DomainError } from '@/domain/errors/DomainError';
-import { nameSchema } from '@/domain/inputSchemas';
+import { idSchema, nameSchema } from '@/domain/inputSchemas';
 import { parseInput } from '@/domain/parseInput';
 import { foldSearchText } from '@/domain/searchText';
 
 import type { ServiceContext } from '../ServiceContext';
 import { requireOwnerRole } from '../session/role';
 import { runInTransaction } from '../writePath/runInTransaction';
-import { createEntities } from '../writePath/writeEntities';
+import { createEntities, updateEntity } from '../writePath/writeEntities';
 
 export type Category = MasterRows['category'];
 
@@ -20,14 +22,33 @@ export const categoryInputSchema = v.object({
   tint: v.optional(v.picklist(TINTS), 'green'),
 });
 
-export function listCategories({ database }: ServiceContext): Promise<Category[]> {
+const categoryUpdateSchema = v.object({ ...categoryInputSchema.entries, categoryId: idSchema });
+
+const PRODUCT_COUNT = sql<number>`(
+  select count(*) from product where categoryId = category.id and product.isArchived = 0
+)`.as('productCount');
+
+function selectCategories(database: Database) {
   return database
     .selectFrom('category')
     .selectAll()
     .where('isArchived', '=', 0)
     .orderBy('sortOrder')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+}
+
+function requireUnusedName(otherCategories: readonly Category[], name: string): void {
+  if (otherCategories.some((category) => foldSearchText(category.name) === foldSearchText(name))) {
+    throw new DomainError('categoryNameInUse', { field: 'name' });
+  }
+}
+
+export function listCategories({ database }: ServiceContext): Promise<Category[]> {
+  return selectCategories(database).execute();
+}
+
+export function listCategoriesWithProductCount({ database }: ServiceContext) {
+  return selectCategories(database).select(PRODUCT_COUNT).execute();
 }
 
 export function createCategory(
@@ -38,12 +59,40 @@ export function createCategory(
     const fields = parseInput(categoryInputSchema, input);
     await requireOwnerRole(transaction);
     const categories = await listCategories(transaction);
-    if (categories.some(({ name }) => foldSearchText(name) === foldSearchText(fields.name))) {
-      throw new DomainError('categoryNameInUse', { field: 'name' });
-    }
+    requireUnusedName(categories, fields.name);
     const sortOrder = (categories.at(-1)?.sortOrder ?? 0) + 1;
     const category: Category = { ...fields, id: transaction.generateId(), sortOrder, isArchived: 0 };
     await createEntities(transaction, 'category', [category]);
     return category;
+  });
+}
+
+export function updateCategory(
+  context: ServiceContext,
+  input: v.InferOutput<typeof categoryUpdateSchema>,
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { categoryId, ...fields } = parseInput(categoryUpdateSchema, input);
+    await requireOwnerRole(transaction);
+    const categories = await listCategories(transaction);
+    requireUnusedName(
+      categories.filter((category) => category.id !== categoryId),
+      fields.name,
+    );
+    await updateEntity(transaction, 'category', categoryId, fields);
+  });
+}
+
+/** Refuses a category that has active products. */
+export function archiveCategory(context: ServiceContext, input: { categoryId: string }): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { categoryId } = parseInput(v.object({ categoryId: idSchema }), input);
+    await requireOwnerRole(transaction);
+    const category = await selectCategories(transaction.database)
+      .select(PRODUCT_COUNT)
+      .where('id', '=', categoryId)
+      .executeTakeFirst();
+    if (category && category.productCount > 0) throw new DomainError('categoryNotEmpty');
+    await updateEntity(transaction, 'category', categoryId, { isArchived: 1 });
   });
 }

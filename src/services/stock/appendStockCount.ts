@@ -3,6 +3,7 @@ import type { Quantity } from '@/domain/quantity';
 
 import type { ServiceContext } from '../ServiceContext';
 import { buildAdjustmentPosting } from './buildAdjustmentPosting';
+import { getQuantitiesAtCountTime } from './getQuantitiesAtCountTime';
 import { StockMovementBuilder } from './StockMovementBuilder';
 import { appendDocument } from '../writePath/appendDocument';
 import type { TransactionContext } from '../writePath/runInTransaction';
@@ -12,7 +13,7 @@ export type CountReason = 'correction' | 'import';
 export interface CountLine {
   productId: string;
   countedQuantity: Quantity;
-  /** The recorded quantity at countedAt. Defaults to the current quantity. */
+  /** Defaults to the recorded quantity at countedAt. */
   expectedQuantity?: Quantity;
   /** Defaults to the current time. */
   countedAt?: number;
@@ -45,9 +46,10 @@ export async function appendStockCount(
     transaction,
     currentLines.map((line) => line.productId),
   );
+  const recordedQuantities = await getQuantitiesAtCountTime(transaction, currentLines);
   const stockCountLine = currentLines.map((line) => ({
     ...line,
-    expectedQuantity: line.expectedQuantity ?? stock.getProductStock(line.productId).state.quantity,
+    expectedQuantity: line.expectedQuantity ?? recordedQuantities.get(line.productId) ?? 0,
     countedAt: line.countedAt ?? transaction.clock.getTime(),
   }));
   const posting = stockCountLine.flatMap(({ productId, countedQuantity, expectedQuantity }, index) => {
