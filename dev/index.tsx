@@ -8,11 +8,13 @@ import { createExpoAdapters } from '@/platform/adapters/createExpoAdapters';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { DevLayout } from './DevLayout';
 import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
+import { createFakeProEntitlement } from './fakeProEntitlement';
 import { intlDeviceLocale } from './intlDeviceLocale';
 
 const adapters = {
   ...createExpoAdapters(),
   deviceLocale: intlDeviceLocale,
+  proEntitlement: createFakeProEntitlement(),
   ...(Platform.OS === 'web' && createBrowserAdapters()),
 };
 const barcodeScanner = createFakeBarcodeScanner(adapters.barcodeScanner);

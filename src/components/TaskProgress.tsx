@@ -10,7 +10,13 @@ import { Text } from '@/ui/Text';
 import type { LongTask } from './useLongTask';
 
 /** Replaces a footer's action while task runs. It is not a modal, so a share sheet can follow it on iOS. */
-export function TaskProgress({ label, task }: { label: string; task: LongTask }) {
+export function TaskProgress({
+  label,
+  task,
+}: {
+  label: string;
+  task: Pick<LongTask, 'completedFraction' | 'cancelTask'>;
+}) {
   const { t, formatPercentText } = useLocalization();
   return (
     <Card style={layoutStyles.stack}>

@@ -7,6 +7,7 @@ import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { Links } from './Links';
 import type { Printer } from './Printer';
+import type { ProEntitlement } from './ProEntitlement';
 import type { SecureStorage } from './SecureStorage';
 import type { Sharing } from './Sharing';
 import type { Sound } from './Sound';
@@ -25,6 +26,7 @@ export interface AppDependencies {
   haptics: Haptics;
   links: Links;
   printer: Printer;
+  proEntitlement: ProEntitlement;
   secureStorage: SecureStorage;
   sharing: Sharing;
   sound: Sound;

@@ -1,6 +1,7 @@
 import type { AppDependencies } from '@/platform/AppDependencies';
 import { createFakeBarcodeScanner } from '@dev/fakeBarcodeScanner';
 import { createFakeClock } from '@dev/fakeClock';
+import { createFakeProEntitlement } from '@dev/fakeProEntitlement';
 import { createNodeFileSystem } from '@dev/node/createNodeFileSystem';
 import { createNodeSqliteDriver } from '@dev/node/createNodeSqliteDriver';
 import { nodeCrypto } from '@dev/node/nodeCrypto';
@@ -36,6 +37,7 @@ export function createFakeDependencies(dataDirectory: string) {
       renderPdf: jest.fn().mockResolvedValue(new TextEncoder().encode('%PDF-1.4')),
       openPrintDialog: jest.fn().mockResolvedValue(undefined),
     },
+    proEntitlement: createFakeProEntitlement(),
     secureStorage: {
       getItem: async (key: string) => secureItems.get(key) ?? null,
       setItem: async (key: string, value: string) => void secureItems.set(key, value),

@@ -1,1 +1,1 @@
-export type LicenseErrorCode = never;
+export type LicenseErrorCode = 'storeUnavailable' | 'licenseKeyInvalid';

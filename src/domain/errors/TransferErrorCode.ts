@@ -1,1 +1,2 @@
-export type TransferErrorCode = never;
+export type TransferErrorCode =
+  'transferCodeForeign' | 'transferVersionTooNew' | 'transferDamaged' | 'transferIdMismatch';

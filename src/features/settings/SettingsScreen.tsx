@@ -7,6 +7,7 @@ import { BusinessSection } from './BusinessSection';
 import { CounterSection } from './CounterSection';
 import { DataSection } from './DataSection';
 import { PhoneSection } from './PhoneSection';
+import { ProSection } from './ProSection';
 import { StaffSection } from './StaffSection';
 
 export function SettingsScreen() {
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <ScrollContent>
         {isOwner && (
           <>
+            <ProSection />
             <BusinessSection />
             <CounterSection />
             <DataSection />

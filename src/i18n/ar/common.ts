@@ -118,6 +118,8 @@ export const common: Translation<typeof source, 'ar'> = {
   },
   openSettings: 'فتح الإعدادات',
   checkFields: 'راجع الحقول المحددة بالأحمر.',
+  allCategories: 'كل الفئات',
+  chooseProduct: 'اختر صنفًا',
   errors: {
     inputInvalid: 'هذه القيمة غير صالحة',
     valueRequired: 'هذا الحقل مطلوب',

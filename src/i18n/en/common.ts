@@ -107,6 +107,8 @@ export const common = {
   },
   openSettings: 'Open settings',
   checkFields: 'Check the fields marked in red.',
+  allCategories: 'All categories',
+  chooseProduct: 'Choose a product',
   errors: {
     inputInvalid: 'This value is not valid',
     valueRequired: 'Fill this in',

@@ -1,3 +1,30 @@
 export const transfer = {
-  errors: {},
+  code: 'Transfer QR code',
+  scanHint: 'Point at the other phone’s QR code',
+  showCode: 'Show QR code',
+  sendAsFile: 'Send as a file',
+  pickFile: 'Pick a file instead',
+  durationSeconds_one: 'About {{count}} second by QR',
+  durationSeconds_other: 'About {{count}} seconds by QR',
+  durationMinutes_one: 'About {{count}} minute by QR',
+  durationMinutes_other: 'About {{count}} minutes by QR',
+  qrRecommended: 'Have the other phone’s camera ready. No internet is needed.',
+  fileRecommended: 'A file is much quicker. Send it by Quick Share, AirDrop, Bluetooth or a chat app.',
+  sendingHint: 'The code keeps changing. Hold both phones still until the other one has everything.',
+  receiving: 'Receiving',
+  title: 'Move to another phone',
+  message:
+    'Copy the whole shop from one phone to another, with no internet. The receiving phone becomes the owner’s phone.',
+  send: 'Send from this phone',
+  receive: 'Receive on this phone',
+  preparing: 'Preparing your data',
+  sendInstructions: 'On the other phone, tap Restore on the first screen, then scan the transfer QR.',
+  receiveInstructions:
+    'On the other phone, open Settings, then Data transfer, and tap “Send from this phone”.',
+  errors: {
+    transferCodeForeign: 'This is not a transfer code from this app.',
+    transferVersionTooNew: 'The other phone has a newer version. Update the app on this phone.',
+    transferDamaged: 'The code was read incorrectly. Keep scanning.',
+    transferIdMismatch: 'This code belongs to another transfer. Tap Cancel to start again with it.',
+  },
 };

@@ -112,6 +112,8 @@ export const common: Translation<typeof source, 'es'> = {
   },
   openSettings: 'Abrir ajustes',
   checkFields: 'Revisa los campos marcados en rojo.',
+  allCategories: 'Todas las categorías',
+  chooseProduct: 'Elige un producto',
   errors: {
     inputInvalid: 'Este valor no es válido',
     valueRequired: 'Completa este campo',

@@ -110,6 +110,8 @@ export const common: Translation<typeof source, 'tr'> = {
   },
   openSettings: 'Ayarları aç',
   checkFields: 'Kırmızı işaretli alanları kontrol edin.',
+  allCategories: 'Tüm kategoriler',
+  chooseProduct: 'Ürün seçin',
   errors: {
     inputInvalid: 'Bu değer geçerli değil',
     valueRequired: 'Bu alanı doldurun',

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+
+import { hasErrorCode } from '@/domain/errors/DomainError';
+import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
+import { useLocalization } from '@/i18n/useLocalization';
+import { createProduct } from '@/services/catalog/createProduct';
+import { productInputSchema } from '@/services/catalog/productInputSchema';
+import type { ProductSummary } from '@/services/catalog/productSummary';
+import { TextField } from '@/ui/fields/TextField';
+import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
+import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
+
+import { useBusiness } from '../contexts';
+import { useCommand } from '../data/useCommand';
+import { useForm } from '../form/useForm';
+import { VatRateChips } from '../form/VatRateChips';
+import { UpgradeSheet } from '../UpgradeSheet';
+
+const formSchema = v.pick(productInputSchema, ['name', 'vatRateBasisPoints']);
+
+interface QuickProductSheetProps {
+  barcode?: string;
+  initialName?: string;
+  /** Called after onClose, so that it can open another sheet. */
+  onCreate: (product: ProductSummary) => unknown;
+  onClose: () => void;
+}
+
+/** Creates a product from a name and a price, without leaving the current task. */
+export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose }: QuickProductSheetProps) {
+  const { t } = useLocalization();
+  const saveProduct = useCommand(createProduct);
+  const priceInput = useKeypadInput('money');
+  const form = useForm(formSchema, {
+    name: initialName,
+    vatRateBasisPoints: useBusiness().defaultVatRateBasisPoints,
+  });
+  const [isUpgradeSheetOpen, setIsUpgradeSheetOpen] = useState(false);
+
+  async function submitProduct(fields: v.InferOutput<typeof formSchema>, salePrice: number) {
+    try {
+      const product = await saveProduct({
+        ...fields,
+        salePrice,
+        barcodes: barcode ? [{ code: barcode }] : [],
+      });
+      onClose();
+      await onCreate(product);
+    } catch (error) {
+      if (!hasErrorCode(error, 'productLimitReached')) throw error;
+      setIsUpgradeSheetOpen(true);
+    }
+  }
+
+  return (
+    <KeypadSheet
+      title={t('sell.createProduct')}
+      input={priceInput}
+      caption={barcode ? `${t('sell.salePrice')} · ${isolateLeftToRight(barcode)}` : t('sell.salePrice')}
+      submitLabel={t('common.save')}
+      hasUnsavedChanges={form.isDirty}
+      onSubmit={(salePrice) => form.submitForm((fields) => submitProduct(fields, salePrice))}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('common.name')}
+        autoFocus={initialName === ''}
+        returnKeyType="done"
+        {...form.getFieldProps('name')}
+      />
+      <VatRateChips {...form.getFieldProps('vatRateBasisPoints')} />
+      {isUpgradeSheetOpen && (
+        <UpgradeSheet reason="productLimit" onClose={() => setIsUpgradeSheetOpen(false)} />
+      )}
+    </KeypadSheet>
+  );
+}
