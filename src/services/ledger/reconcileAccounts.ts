@@ -1,7 +1,10 @@
+import { sumBy } from 'es-toolkit/math';
 import { sql } from 'kysely';
 
 import type { Money } from '@/domain/money';
 
+import { listDrawerBalances } from './listDrawerBalances';
+import { findBusiness } from '../business/getBusiness';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Both amounts are debit balances, so `payables` is negative while the shop owes. */
@@ -11,33 +14,26 @@ export interface AccountReconciliation {
   subledgerBalance: Money;
 }
 
-/** The cash that a document moved, read from its own rows instead of its ledger entries. */
-const DOCUMENT_CASH = sql`
-  coalesce((select sum(amount) from salePayment where documentId = document.id and method = 'cash'), 0)
-  + coalesce((select amount from cashMovement where documentId = document.id), 0)
-  + coalesce((select iif(partyType = 'customer', -amount, amount)
-              from partyTransaction where documentId = document.id and method = 'cash'), 0)
-  - coalesce((select netTotal + vatTotal from delivery where documentId = document.id and method = 'cash'), 0)`;
+/** Without deviceId, the database is checked as the owner device's. */
+export type LedgerContext = Pick<ServiceContext, 'database'> & { deviceId?: string };
 
 /**
- * A drawer holds the counted cash of its latest shift or, while that shift is open, its float plus the
- * cash moved. The latest shift has the greatest shiftNumber, which a wrong clock cannot affect.
+ * Only the owner device adjusts a reassigned drawer. A staff device may receive that drawer's documents
+ * before the adjustment, so it takes the ledger balance of such a drawer as given.
  */
-const DRAWER_TOTAL = sql`
-  select sum(coalesce(
-    (select countedCash from document join shiftClose on documentId = document.id
-      where shiftId = latestShift.id and type = 'shiftClose'),
-    openingFloat + (select sum(${DOCUMENT_CASH}) from document where shiftId = latestShift.id)
-  ))
-  from (select documentId as id, openingFloat, max(shiftNumber) from shiftOpen group by drawerId) as latestShift`;
+async function sumDrawerBalances(context: LedgerContext): Promise<Money> {
+  const business = await findBusiness(context);
+  const isStaffDevice = context.deviceId !== undefined && context.deviceId !== business?.ownerDeviceId;
+  return sumBy(await listDrawerBalances(context), (drawer) =>
+    isStaffDevice && drawer.isReassigned ? drawer.ledgerBalance : drawer.expectedBalance,
+  );
+}
 
 /** Compares each control account with the drawers, customers, suppliers or stock that it summarizes. */
-export async function reconcileAccounts({
-  database,
-}: Pick<ServiceContext, 'database'>): Promise<AccountReconciliation[]> {
+export async function reconcileAccounts(context: LedgerContext): Promise<AccountReconciliation[]> {
   const { rows } = await sql<AccountReconciliation>`
     with subledger (account, balance) as (values
-      ('cash', (${DRAWER_TOTAL})),
+      ('cash', cast(${await sumDrawerBalances(context)} as integer)),
       ('receivables', (select sum(balance) from partyBalance where partyType = 'customer')),
       ('payables', (select -sum(balance) from partyBalance where partyType = 'supplier')),
       ('inventory', (select sum(value) from stockLevel))
@@ -45,6 +41,6 @@ export async function reconcileAccounts({
     select account,
       coalesce((select sum(debit - credit) from accountDayTotal where account = subledger.account), 0) as ledgerBalance,
       coalesce(balance, 0) as subledgerBalance
-    from subledger`.execute(database);
+    from subledger`.execute(context.database);
   return rows;
 }

@@ -2,11 +2,10 @@ import { sql, type SqlBool } from 'kysely';
 
 import { findStaleDerivedTables } from '@/database/derivedTables';
 
-import type { ServiceContext } from '../ServiceContext';
-import { reconcileAccounts } from './reconcileAccounts';
+import { reconcileAccounts, type LedgerContext } from './reconcileAccounts';
 
 /** Returns a description of each violated invariant; an empty list means that the books are consistent. */
-export async function verifyIntegrity(context: Pick<ServiceContext, 'database'>): Promise<string[]> {
+export async function verifyIntegrity(context: LedgerContext): Promise<string[]> {
   const unbalancedDocuments = await context.database
     .selectFrom('ledgerEntry')
     .select('documentId')
