@@ -9,7 +9,7 @@ import { parseInput } from '@/domain/parseInput';
 import type { ServiceContext } from '../ServiceContext';
 import { appendReversal } from './appendReversal';
 import { listRemainingLines } from './remainingLines';
-import { getOriginalSale, listReversals, listSalePayments, type SaleDocument } from './saleDocuments';
+import { getOriginalSale, listSalePayments, type SaleDocument } from './saleDocuments';
 import { findOpenShift } from '../shifts/currentShift';
 import { runInTransaction } from '../writePath/runInTransaction';
 
@@ -20,9 +20,8 @@ export async function findVoidErrorCode(
   context: ServiceContext,
   sale: SaleDocument,
 ): Promise<SalesErrorCode | null> {
-  const reversals = await listReversals(context, sale.id);
-  if (reversals.some((reversal) => reversal.type === 'void')) return 'saleAlreadyVoided';
-  if (reversals.length > 0) return 'saleHasRefund';
+  if (sale.reversalStatus === 'voided') return 'saleAlreadyVoided';
+  if (sale.reversalStatus !== null) return 'saleHasRefund';
   const shift = await findOpenShift(context);
   return sale.shiftId === shift?.id && sale.deviceId === context.deviceId ? null : 'saleOutsideShift';
 }
