@@ -3,20 +3,14 @@ import readerWasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { AppDependencies } from '@/platform/AppDependencies';
 import type { PrintJob } from '@/platform/Printer';
 
-import { browserFileSystem } from './browserFileSystem';
+import { browserFileSystem, downloadFile } from './browserFileSystem';
+import { browserSqliteDriver } from './browserSqliteDriver';
 import { drawnCamera } from './drawnCamera';
 
 /** By default, expo-camera's web decoder downloads its WebAssembly module from a CDN. */
 async function configureLocalDecoder() {
   const { prepareZXingModule } = await import('barcode-detector');
   prepareZXingModule({ overrides: { locateFile: () => readerWasmUrl } });
-}
-
-async function downloadFile(uri: string) {
-  const link = document.createElement('a');
-  link.href = uri;
-  link.download = decodeURIComponent(new URL(uri).hash.slice(1)).replace(/\.pdf$/, '.html');
-  link.click();
 }
 
 async function openPrintDialog({ html }: PrintJob) {
@@ -38,5 +32,6 @@ export function createBrowserAdapters() {
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
     sharing: { shareText: async (text) => window.alert(text), shareFile: downloadFile },
+    sqliteDriver: browserSqliteDriver,
   } satisfies Partial<AppDependencies>;
 }

@@ -1,10 +1,21 @@
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { FileSystem } from '@/platform/FileSystem';
+import type { ExternalStorage, FileSystem } from '@/platform/FileSystem';
 
-/** Uses file paths as URIs. */
-export function createNodeFileSystem(cacheDirectory: string): FileSystem {
+function createNodeExternalStorage(pickedDirectory: string): ExternalStorage {
+  return {
+    pickDirectory: async () => ({ uri: pickedDirectory, name: path.basename(pickedDirectory) }),
+    copyFile: (fileUri, directoryUri) => copyFile(fileUri, path.join(directoryUri, path.basename(fileUri))),
+    async listEntries(directoryUri) {
+      const names = await readdir(directoryUri);
+      return names.map((name) => ({ uri: path.join(directoryUri, name), name }));
+    },
+  };
+}
+
+/** Uses file paths as URIs. The directory picker returns externalDirectory; without it, there is none. */
+export function createNodeFileSystem(cacheDirectory: string, externalDirectory?: string): FileSystem {
   return {
     async writeCacheFile(fileName, chunks) {
       const outputPath = path.join(cacheDirectory, fileName);
@@ -18,5 +29,11 @@ export function createNodeFileSystem(cacheDirectory: string): FileSystem {
       }
     },
     readFile: async (uri) => new Uint8Array(await readFile(uri)),
+    deleteFile: (uri) => rm(uri),
+    async getFreeByteCount() {
+      const { bavail, bsize } = await statfs(cacheDirectory);
+      return bavail * bsize;
+    },
+    externalStorage: externalDirectory ? createNodeExternalStorage(externalDirectory) : null,
   };
 }

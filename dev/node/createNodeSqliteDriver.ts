@@ -1,3 +1,4 @@
+import { readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import BetterSqlite from 'better-sqlite3';
@@ -20,5 +21,12 @@ export function openNodeSqliteConnection(filePath: string): SqliteConnection {
 }
 
 export function createNodeSqliteDriver(databaseDirectory: string): SqliteDriver {
-  return { open: async (fileName) => openNodeSqliteConnection(path.join(databaseDirectory, fileName)) };
+  const getFilePath = (fileName: string) => path.join(databaseDirectory, fileName);
+  return {
+    open: async (fileName) => openNodeSqliteConnection(getFilePath(fileName)),
+    getFilePath,
+    listFileNames: () => readdir(databaseDirectory),
+    renameFile: (fileName, newFileName) => rename(getFilePath(fileName), getFilePath(newFileName)),
+    deleteFile: (fileName) => rm(getFilePath(fileName)),
+  };
 }

@@ -1,14 +1,17 @@
 import { Kysely, sql } from 'kysely';
 import { GenericSqliteDialect } from 'kysely-generic-sqlite';
 
-import { DomainError } from '@/domain/errors/DomainError';
+import { DomainError, hasErrorCode } from '@/domain/errors/DomainError';
 import type { SqliteConnection } from '@/platform/SqliteDriver';
 
 import type { Database } from './Database';
 import { installDerivationTrigger } from './derivedTables';
 import { migrateDatabase } from './migrateDatabase';
 
-export const DATABASE_FILE_NAME = 'shop.db';
+export interface DatabaseOptions {
+  /** Called when a statement finds the file corrupt, before that statement rejects. */
+  onCorruption?: (error: DomainError) => void;
+}
 
 /** expo-sqlite reports SQLite's result code only as message text. */
 function classifySqliteError(error: unknown): unknown {
@@ -24,22 +27,29 @@ async function executeStatement(
   connection: SqliteConnection,
   statement: string,
   parameters: readonly unknown[],
+  { onCorruption }: DatabaseOptions,
 ) {
   // On a full disk SQLite rolls back by itself. A second rollback would fail and hide the cause.
   if (statement === 'rollback' && !(await connection.isInTransaction())) return { rows: [] };
   try {
     return { rows: await connection.query(statement, parameters) };
   } catch (error) {
-    throw classifySqliteError(error);
+    const classifiedError = classifySqliteError(error);
+    if (hasErrorCode(classifiedError, 'databaseCorrupt')) onCorruption?.(classifiedError);
+    throw classifiedError;
   }
 }
 
 /** Configures and migrates connection. On failure it closes the connection and deletes nothing. */
-export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+export async function openDatabase(
+  connection: SqliteConnection,
+  options: DatabaseOptions = {},
+): Promise<Database> {
   const database: Database = new Kysely({
     dialect: new GenericSqliteDialect(() => ({
       db: connection,
-      query: (_isSelect, statement, parameters = []) => executeStatement(connection, statement, parameters),
+      query: (_isSelect, statement, parameters = []) =>
+        executeStatement(connection, statement, parameters, options),
       close: () => connection.close(),
     })),
   });

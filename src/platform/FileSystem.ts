@@ -1,3 +1,17 @@
+export interface DirectoryEntry {
+  uri: string;
+  name: string;
+}
+
+/** Directories outside the app, whose files survive an uninstall. */
+export interface ExternalStorage {
+  /** Returns null when the user cancels. */
+  pickDirectory: () => Promise<DirectoryEntry | null>;
+  /** Copies a file under its own name, replacing a file of that name. */
+  copyFile: (fileUri: string, directoryUri: string) => Promise<void>;
+  listEntries: (directoryUri: string) => Promise<DirectoryEntry[]>;
+}
+
 export interface FileSystem {
   /**
    * Writes chunks to fileName in the cache directory and returns its URI. An existing file is replaced
@@ -8,4 +22,8 @@ export interface FileSystem {
     chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
   ) => Promise<string>;
   readFile: (uri: string) => Promise<Uint8Array<ArrayBuffer>>;
+  deleteFile: (uri: string) => Promise<void>;
+  getFreeByteCount: () => Promise<number>;
+  /** Null on iOS, where a picked directory stays writable only until the app exits. */
+  externalStorage: ExternalStorage | null;
 }

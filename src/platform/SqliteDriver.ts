@@ -5,7 +5,15 @@ export interface SqliteConnection {
   close: () => Promise<void>;
 }
 
+/** Every file name is relative to the app's database directory. */
 export interface SqliteDriver {
-  /** Opens fileName in the app's database directory, creating it if it does not exist. */
+  /** Opens a new connection to fileName, creating the file if it does not exist. */
   open: (fileName: string) => Promise<SqliteConnection>;
+  /** Returns the path by which an SQL statement refers to fileName. */
+  getFilePath: (fileName: string) => string;
+  /** Includes the `-wal` and `-shm` files. */
+  listFileNames: () => Promise<string[]>;
+  /** Atomic. newFileName must not exist. */
+  renameFile: (fileName: string, newFileName: string) => Promise<void>;
+  deleteFile: (fileName: string) => Promise<void>;
 }

@@ -1,1 +1,10 @@
-export type BackupErrorCode = never;
+export type BackupErrorCode =
+  | 'backupUnrecognized'
+  | 'backupDamaged'
+  | 'backupTooNew'
+  | 'backupTooLarge'
+  | 'backupInflatesTooFar'
+  | 'backupInconsistent'
+  | 'backupIsStaffCopy'
+  | 'staffCopyMismatch'
+  | 'backupDirectoryUnavailable';

@@ -1,6 +1,8 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileSystem } from '../FileSystem';
+import { expoExternalStorage } from './expoExternalStorage';
 
 export const expoFileSystem: FileSystem = {
   async writeCacheFile(fileName, chunks) {
@@ -18,4 +20,7 @@ export const expoFileSystem: FileSystem = {
     return outputFile.uri;
   },
   readFile: (uri) => new File(uri).bytes(),
+  deleteFile: async (uri) => new File(uri).delete(),
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+  externalStorage: Platform.OS === 'android' ? expoExternalStorage : null,
 };

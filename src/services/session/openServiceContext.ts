@@ -1,25 +1,25 @@
-import { DATABASE_FILE_NAME, openDatabase } from '@/database/openDatabase';
+import { deleteTemporaryFiles, getLiveFileName } from '@/database/databaseFiles';
+import { openDatabase, type DatabaseOptions } from '@/database/openDatabase';
 import type { AppDependencies } from '@/platform/AppDependencies';
 
 import { createIdGenerator } from '../createIdGenerator';
 import type { ServiceContext } from '../ServiceContext';
-
-const DEVICE_ID_KEY = 'deviceId';
+import { resolveDeviceId } from './deviceIdentity';
 
 type Dependencies = Pick<AppDependencies, 'sqliteDriver' | 'clock' | 'crypto' | 'secureStorage'>;
 
-export async function openServiceContext({
-  sqliteDriver,
-  clock,
-  crypto,
-  secureStorage,
-}: Dependencies): Promise<ServiceContext> {
-  const generateId = createIdGenerator(clock, crypto);
-  let deviceId = await secureStorage.getItem(DEVICE_ID_KEY);
-  if (deviceId === null) {
-    deviceId = generateId();
-    await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+export async function openServiceContext(
+  { sqliteDriver, clock, crypto, secureStorage }: Dependencies,
+  options: DatabaseOptions = {},
+): Promise<ServiceContext> {
+  await deleteTemporaryFiles(sqliteDriver);
+  const connection = await sqliteDriver.open(await getLiveFileName(sqliteDriver));
+  const database = await openDatabase(connection, options);
+  const context = { database, clock, generateId: createIdGenerator(clock, crypto) };
+  try {
+    return { ...context, deviceId: await resolveDeviceId(context, secureStorage) };
+  } catch (error) {
+    await database.destroy();
+    throw error;
   }
-  const database = await openDatabase(await sqliteDriver.open(DATABASE_FILE_NAME));
-  return { database, clock, generateId, deviceId };
 }

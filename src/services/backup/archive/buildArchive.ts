@@ -1,0 +1,78 @@
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { sum } from 'es-toolkit/math';
+import JSZip from 'jszip';
+
+import { SCHEMA_VERSION } from '@/database/migrateDatabase';
+import { getColumnNames } from '@/database/writeRows';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+
+import { ARCHIVE_TABLES } from './archiveTables';
+import { countRecords } from './countRecords';
+import { divideProgress } from './divideProgress';
+import { iterateZipStream } from './iterateZipStream';
+import { ARCHIVE_FORMAT, MANIFEST_FILE_NAME, type TableFile, type TableManifest } from './manifest';
+import { readTableFiles } from './readTableFiles';
+import { assignRowNumbers } from './rowNumbers';
+import { reportProgress, type LongTaskOptions } from '../../longTask';
+import type { TransactionContext } from '../../writePath/runInTransaction';
+
+const ZIP_OPTIONS = { type: 'uint8array', compression: 'DEFLATE', compressionOptions: { level: 1 } } as const;
+const OUTPUT_CHUNK_BYTE_COUNT = 1_000_000;
+
+/** Compresses content in a zip of its own and merges that into archive, which then holds only compressed bytes. */
+async function addCompressedFile(
+  archive: JSZip,
+  name: string,
+  content: Uint8Array,
+  options: LongTaskOptions,
+) {
+  // Without streamFiles, jszip emits nothing, and so cannot be paused, until the file ends.
+  const stream = new JSZip()
+    .file(name, content)
+    .generateInternalStream({ ...ZIP_OPTIONS, streamFiles: true });
+  const chunks: Uint8Array[] = [];
+  for await (const { bytes, completedFraction } of iterateZipStream(stream, 1)) {
+    chunks.push(bytes);
+    await reportProgress(options, completedFraction);
+  }
+  await archive.loadAsync(concatBytes(...chunks));
+}
+
+/** Yields the bytes of an archive of everything that transaction sees. */
+export async function* buildArchive(
+  { database, clock }: TransactionContext,
+  { crypto, staffDeviceId }: { crypto: CryptoProvider; staffDeviceId: string | null },
+  options: LongTaskOptions,
+): AsyncGenerator<Uint8Array> {
+  const createdAt = clock.getTime();
+  const recordCounts = await countRecords(database);
+  const startStep = divideProgress(options, sum(Object.values(recordCounts)));
+  const archive = new JSZip();
+  const tables: Record<string, TableManifest> = {};
+
+  for (const table of ARCHIVE_TABLES) {
+    const files: TableFile[] = [];
+    for await (const { content, rowCount } of readTableFiles(database, table)) {
+      const name = files.length === 0 ? `${table}.json` : `${table}.${files.length + 1}.json`;
+      files.push({
+        name,
+        byteCount: content.length,
+        sha256: bytesToHex(await crypto.computeSha256(content)),
+      });
+      await addCompressedFile(archive, name, content, startStep(rowCount));
+    }
+    tables[table] = { recordCount: recordCounts[table], columns: getColumnNames(table), files };
+    await assignRowNumbers(database, table);
+  }
+
+  const manifest = {
+    format: ARCHIVE_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    createdAt,
+    staffDeviceId,
+    tables,
+  };
+  archive.file(MANIFEST_FILE_NAME, new TextEncoder().encode(JSON.stringify(manifest)));
+  const stream = archive.generateInternalStream(ZIP_OPTIONS);
+  for await (const { bytes } of iterateZipStream(stream, OUTPUT_CHUNK_BYTE_COUNT)) yield bytes;
+}

@@ -1,0 +1,29 @@
+import type { Database } from '@/database/Database';
+
+import { TABLE_FILE_SPLIT_BYTE_COUNT } from './archiveLimits';
+import type { ArchiveTable } from './archiveTables';
+import { readRowBatches } from './readRowBatches';
+import { joinRowBatches } from './tableFileContent';
+
+/** Yields the content of each file of table. A file takes no further batch once it has splitByteCount bytes. */
+export async function* readTableFiles(
+  database: Database,
+  table: ArchiveTable,
+  splitByteCount = TABLE_FILE_SPLIT_BYTE_COUNT,
+): AsyncGenerator<{ content: Uint8Array<ArrayBuffer>; rowCount: number }> {
+  const batches: Uint8Array[] = [];
+  let byteCount = 0;
+  let rowCount = 0;
+  for await (const batch of readRowBatches(database, table)) {
+    if (byteCount >= splitByteCount) {
+      yield { content: joinRowBatches(batches.splice(0)), rowCount };
+      byteCount = 0;
+      rowCount = 0;
+    }
+    const bytes = new TextEncoder().encode(batch.text);
+    batches.push(bytes);
+    byteCount += bytes.length;
+    rowCount += batch.rowCount;
+  }
+  yield { content: joinRowBatches(batches.splice(0)), rowCount };
+}
