@@ -77,7 +77,6 @@ export async function commitRestore(
   });
 }
 
-/** Does nothing after commitRestore. */
 export function discardRestore(
   { sqliteDriver }: BackupDependencies,
   { stagedFileName }: StagedRestore,

@@ -62,3 +62,9 @@ export function stageDatabaseCopy(dependencies: BackupDependencies, sourceFileNa
     copyDatabaseFile(dependencies.sqliteDriver, sourceFileName, fileName),
   );
 }
+
+export function stageEmptyDatabase(dependencies: BackupDependencies): Promise<string> {
+  return writeTemporaryFile(dependencies, (fileName) =>
+    withDatabaseFile(dependencies.sqliteDriver, fileName, async () => {}),
+  );
+}

@@ -52,7 +52,7 @@ export async function* buildArchive(
 
   for (const table of ARCHIVE_TABLES) {
     const files: TableFile[] = [];
-    for await (const { content, rowCount } of readTableFiles(database, table)) {
+    for await (const { content, rowCount } of readTableFiles(database, table, startStep(0))) {
       const name = files.length === 0 ? `${table}.json` : `${table}.${files.length + 1}.json`;
       files.push({
         name,

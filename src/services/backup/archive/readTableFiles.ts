@@ -4,11 +4,13 @@ import { TABLE_FILE_SPLIT_BYTE_COUNT } from './archiveLimits';
 import type { ArchiveTable } from './archiveTables';
 import { readRowBatches } from './readRowBatches';
 import { joinRowBatches } from './tableFileContent';
+import { reportProgress, type LongTaskOptions } from '../../longTask';
 
 /** Yields the content of each file of table. A file takes no further batch once it has splitByteCount bytes. */
 export async function* readTableFiles(
   database: Database,
   table: ArchiveTable,
+  options: LongTaskOptions,
   splitByteCount = TABLE_FILE_SPLIT_BYTE_COUNT,
 ): AsyncGenerator<{ content: Uint8Array<ArrayBuffer>; rowCount: number }> {
   const batches: Uint8Array[] = [];
@@ -24,6 +26,7 @@ export async function* readTableFiles(
     batches.push(bytes);
     byteCount += bytes.length;
     rowCount += batch.rowCount;
+    await reportProgress(options, 0);
   }
   yield { content: joinRowBatches(batches.splice(0)), rowCount };
 }
