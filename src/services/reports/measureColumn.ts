@@ -1,0 +1,36 @@
+import type { Localization } from '@/i18n/createLocalization';
+
+import { formatTableCell } from './formatReportValue';
+import type { ReportRow } from './Report';
+import { COLUMN_KINDS, type ReportColumn } from './reportColumns';
+
+const CHARACTER_WIDTH_EM = 0.62;
+
+/** Returns an upper estimate of the width of text in multiples of the font size. */
+export function estimateTextWidthEm(text: string): number {
+  return text.replace(/[\u2066-\u2069]/g, '').length * CHARACTER_WIDTH_EM;
+}
+
+/** The widest amount is the least or the greatest, so a long table needs only those two formatted. */
+function selectExtremeAmounts(rows: readonly ReportRow[], column: ReportColumn): ReportRow[] {
+  const amounts = rows.map((row) => Number(row[column] ?? 0));
+  return [
+    { [column]: amounts.reduce((least, amount) => Math.min(least, amount), 0) },
+    { [column]: amounts.reduce((greatest, amount) => Math.max(greatest, amount), 0) },
+  ];
+}
+
+/** Returns the width in em at which no cell of column, and no word of its heading, wraps. */
+export function measureColumn(
+  rows: readonly ReportRow[],
+  column: ReportColumn,
+  localization: Localization,
+  headingFontScale = 1,
+): number {
+  const candidateRows = COLUMN_KINDS[column] === 'money' ? selectExtremeAmounts(rows, column) : rows;
+  const headingWords = localization.t(`reports.columns.${column}`).split(' ');
+  return candidateRows.reduce(
+    (widthEm, row) => Math.max(widthEm, estimateTextWidthEm(formatTableCell(row, column, localization))),
+    Math.max(...headingWords.map(estimateTextWidthEm)) * headingFontScale,
+  );
+}
