@@ -9,6 +9,5 @@ export async function copyPhoneSettings(source: Database, target: Database): Pro
     .selectAll()
     .where('key', 'in', PHONE_SETTING_KEYS)
     .execute();
-  await target.deleteFrom('localValue').where('key', 'in', PHONE_SETTING_KEYS).execute();
-  if (rows.length > 0) await target.insertInto('localValue').values(rows).execute();
+  if (rows.length > 0) await target.replaceInto('localValue').values(rows).execute();
 }

@@ -1,5 +1,6 @@
 import { getBusiness } from '../business/getBusiness';
 import type { ServiceContext } from '../ServiceContext';
+import { settleDrawers } from '../sync/settleDrawers';
 import { runInTransaction } from '../writePath/runInTransaction';
 import { createEntities, updateEntity } from '../writePath/writeEntities';
 
@@ -26,6 +27,7 @@ export function takeOverDevice(
     await updateEntity(transaction, 'device', sourceDeviceId, { drawerId: generateId() });
     if (business.ownerDeviceId === sourceDeviceId) {
       await updateEntity(transaction, 'business', business.id, { ownerDeviceId: deviceId });
+      await settleDrawers(transaction);
     }
   });
 }

@@ -1,4 +1,4 @@
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { sum } from 'es-toolkit/math';
 import JSZip from 'jszip';
 
@@ -6,6 +6,7 @@ import { SCHEMA_VERSION } from '@/database/migrateDatabase';
 import { getColumnNames } from '@/database/writeRows';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
+import { addCompressedFile, ZIP_OPTIONS } from './addCompressedFile';
 import { ARCHIVE_TABLES } from './archiveTables';
 import { countRecords } from './countRecords';
 import { divideProgress } from './divideProgress';
@@ -13,30 +14,10 @@ import { iterateZipStream } from './iterateZipStream';
 import { ARCHIVE_FORMAT, MANIFEST_FILE_NAME, type TableFile, type TableManifest } from './manifest';
 import { readTableFiles } from './readTableFiles';
 import { assignRowNumbers } from './rowNumbers';
-import { reportProgress, type LongTaskOptions } from '../../longTask';
+import type { LongTaskOptions } from '../../longTask';
 import type { TransactionContext } from '../../writePath/runInTransaction';
 
-const ZIP_OPTIONS = { type: 'uint8array', compression: 'DEFLATE', compressionOptions: { level: 1 } } as const;
 const OUTPUT_CHUNK_BYTE_COUNT = 1_000_000;
-
-/** Compresses content in a zip of its own and merges that into archive, which then holds only compressed bytes. */
-async function addCompressedFile(
-  archive: JSZip,
-  name: string,
-  content: Uint8Array,
-  options: LongTaskOptions,
-) {
-  // Without streamFiles, jszip emits nothing, and so cannot be paused, until the file ends.
-  const stream = new JSZip()
-    .file(name, content)
-    .generateInternalStream({ ...ZIP_OPTIONS, streamFiles: true });
-  const chunks: Uint8Array[] = [];
-  for await (const { bytes, completedFraction } of iterateZipStream(stream, 1)) {
-    chunks.push(bytes);
-    await reportProgress(options, completedFraction);
-  }
-  await archive.loadAsync(concatBytes(...chunks));
-}
 
 /** Yields the bytes of an archive of everything that transaction sees. */
 export async function* buildArchive(

@@ -1,5 +1,5 @@
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
-import JSZip, { type JSZipObject } from 'jszip';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import JSZip from 'jszip';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { PickedFile } from '@/platform/DocumentPicker';
@@ -10,39 +10,18 @@ import {
   MAXIMUM_MANIFEST_BYTE_COUNT,
   MAXIMUM_TABLE_FILE_BYTE_COUNT,
 } from './archiveLimits';
-import { iterateZipStream } from './iterateZipStream';
-import {
-  createInflationError,
-  MANIFEST_FILE_NAME,
-  parseManifest,
-  type Manifest,
-  type TableFile,
-} from './manifest';
+import { inflateEntry } from './inflateEntry';
+import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type TableFile } from './manifest';
 import { rethrowAs } from './rethrowAs';
-import { reportProgress, type LongTaskOptions } from '../../longTask';
+import type { LongTaskOptions } from '../../longTask';
 import type { BackupDependencies } from '../BackupDependencies';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
-const INFLATED_CHUNK_BYTE_COUNT = 128_000;
 
 export interface Archive {
   manifest: Manifest;
   /** Returns the content of tableFile once it matches its hash. */
   readTableFile: (tableFile: TableFile, options: LongTaskOptions) => Promise<Uint8Array>;
-}
-
-/** Counts the inflated bytes, because the sizes that a zip declares may be false. */
-async function inflateEntry(entry: JSZipObject, maximumByteCount: number, options: LongTaskOptions) {
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  const stream = entry.internalStream('uint8array');
-  for await (const { bytes, completedFraction } of iterateZipStream(stream, INFLATED_CHUNK_BYTE_COUNT)) {
-    byteCount += bytes.length;
-    if (byteCount > maximumByteCount) throw createInflationError();
-    chunks.push(bytes);
-    await reportProgress(options, completedFraction);
-  }
-  return concatBytes(...chunks);
 }
 
 async function readManifest(zip: JSZip): Promise<Manifest> {
