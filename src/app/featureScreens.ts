@@ -9,6 +9,7 @@ import { sellScreens } from '@/features/sell/sellScreens';
 import { settingsScreens } from '@/features/settings/settingsScreens';
 import { shiftScreens } from '@/features/shift/shiftScreens';
 import { stockScreens } from '@/features/stock/stockScreens';
+import { suppliersScreens } from '@/features/suppliers/suppliersScreens';
 import { syncScreens } from '@/features/sync/syncScreens';
 import { transferScreens } from '@/features/transfer/transferScreens';
 
@@ -24,6 +25,7 @@ export const FEATURE_SCREENS = [
   settingsScreens,
   shiftScreens,
   stockScreens,
+  suppliersScreens,
   syncScreens,
   transferScreens,
 ];

@@ -41,7 +41,6 @@ export function PartyPickerSheet({ partyType, header, onSelect, onClose }: Party
   const [isCreating, setIsCreating] = useState(false);
   const parties = usePagedQuery(LIST_SERVICES[partyType], { query });
   const createParty = useCommand(CREATE_SERVICES[partyType]);
-  const creationTitle = t(`customers.${partyType}.new`);
 
   async function selectParty(party: Party) {
     await onSelect(party);
@@ -51,7 +50,7 @@ export function PartyPickerSheet({ partyType, header, onSelect, onClose }: Party
   if (isCreating) {
     return (
       <QuickPartySheet
-        title={creationTitle}
+        partyType={partyType}
         initialName={query.trim()}
         onSubmit={async (contact) => selectParty(await createParty(contact))}
         onClose={() => setIsCreating(false)}
@@ -64,7 +63,12 @@ export function PartyPickerSheet({ partyType, header, onSelect, onClose }: Party
       onClose={onClose}
       isFullHeight
       footer={
-        <Button icon={Plus} label={creationTitle} variant="secondary" onPress={() => setIsCreating(true)} />
+        <Button
+          icon={Plus}
+          label={t(`customers.${partyType}.new`)}
+          variant="secondary"
+          onPress={() => setIsCreating(true)}
+        />
       }
     >
       <ScreenToolbar>

@@ -1,43 +1,33 @@
+import type { PartyType } from '@/domain/party';
 import { useLocalization } from '@/i18n/useLocalization';
 import { partyInputSchema } from '@/services/parties/partyInputSchemas';
 import { Button } from '@/ui/Button';
-import { TextField } from '@/ui/fields/TextField';
 import { Sheet } from '@/ui/sheets/Sheet';
 
+import { PartyNameField } from './PartyNameField';
 import { PhoneField } from './PhoneField';
 import { useForm } from '../form/useForm';
 
-interface PartyContact {
-  name: string;
-  phone: string;
-}
-
 interface QuickPartySheetProps {
-  title: string;
+  partyType: PartyType;
   initialName: string;
   /** The caller closes the sheet. */
-  onSubmit: (contact: PartyContact) => unknown;
+  onSubmit: (fields: { name: string; phone: string }) => unknown;
   onClose: () => void;
 }
 
 /** Asks only for a name and a phone number, so that a sale or a delivery can continue at once. */
-export function QuickPartySheet({ title, initialName, onSubmit, onClose }: QuickPartySheetProps) {
+export function QuickPartySheet({ partyType, initialName, onSubmit, onClose }: QuickPartySheetProps) {
   const { t } = useLocalization();
   const form = useForm(partyInputSchema, { name: initialName, phone: '' });
   return (
     <Sheet
-      title={title}
+      title={t(`customers.${partyType}.new`)}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
       footer={<Button label={t('common.save')} onPress={() => form.submitForm(onSubmit)} />}
     >
-      <TextField
-        label={t('common.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus={initialName === ''}
-        {...form.getFieldProps('name')}
-      />
+      <PartyNameField partyType={partyType} {...form.getFieldProps('name')} />
       <PhoneField {...form.getFieldProps('phone')} />
     </Sheet>
   );

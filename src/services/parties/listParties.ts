@@ -1,16 +1,14 @@
 import { sql } from 'kysely';
 
 import { containsSearchTerms } from '@/database/sqlFragments';
-import { normalizeDigits } from '@/domain/decimalText';
 import type { PartyType } from '@/domain/party';
+import { removePhonePunctuation } from '@/domain/phoneNumber';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { DEBT_START_TIME } from './debtStartTime';
 import { selectParties, type Party } from './getParty';
 import { requirePartyAccess } from './requirePartyAccess';
-
-const PHONE_NUMBER_PATTERN = /^[\d\s+().-]+$/;
 
 export const PARTY_SORT_ORDERS = ['name', 'balance', 'debtAge'] as const;
 export type PartySortOrder = (typeof PARTY_SORT_ORDERS)[number];
@@ -41,12 +39,6 @@ export interface PartyListInput {
   cursor?: PartyCursor | null;
 }
 
-/** searchText holds only the digits of a phone number. */
-function removePhonePunctuation(query: string): string {
-  const text = normalizeDigits(query);
-  return PHONE_NUMBER_PATTERN.test(text) ? text.replace(/\D/g, ' ') : text;
-}
-
 /** An archived party that a refund or a merge left with a balance is also listed among the active ones. */
 export async function listParties(
   context: ServiceContext,
@@ -66,17 +58,19 @@ export async function listParties(
   const followsCursor = cursor
     ? sql`(sortValue, searchText, id) > (${cursor.sortValue}, ${cursor.searchText}, ${cursor.id})`
     : sql`true`;
+  // SQLite does not use the name index when a constant precedes its columns.
+  const sortColumns = sortOrder === 'name' ? sql`searchText, id` : sql`sortValue, searchText, id`;
 
   const { rows } = await sql<PartyListItem>`
     with page as (
       select *, ${SORT_VALUES[sortOrder]} as sortValue
       from (${isArchived ? archivedParties : activeParties}) as party
       where ${containsSearchTerms('party.searchText', removePhonePunctuation(query))} and ${followsCursor}
-      order by sortValue, searchText, id
+      order by ${sortColumns}
       limit ${sql.lit(PAGE_SIZE)}
     )
     select *, ${DEBT_START_TIME} as debtStartedAt
     from page as party
-    order by sortValue, searchText, id`.execute(context.database);
+    order by ${sortColumns}`.execute(context.database);
   return createPage(rows, ({ sortValue, searchText, id }) => ({ sortValue, searchText, id }));
 }

@@ -1,0 +1,28 @@
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { PartyKey } from '@/domain/party';
+
+import type { ServiceContext } from '../ServiceContext';
+import { getParty, type Party } from './getParty';
+import { IS_REVERSED } from './reversePartyPayment';
+
+export type PartyDetail = Party & {
+  /** The date of the latest payment that was not reversed. */
+  lastPaymentDate: CalendarDate | null;
+};
+
+export async function getPartyDetail(context: ServiceContext, partyKey: PartyKey): Promise<PartyDetail> {
+  const party = await getParty(context, partyKey);
+  const lastPayment = await context.database
+    .selectFrom('partyTransaction')
+    .innerJoin('document', 'document.id', 'partyTransaction.documentId')
+    .select('businessDate')
+    .where('partyId', '=', party.id)
+    // Skips sales without reading their headers.
+    .where('method', 'is not', null)
+    .where('type', '=', `${party.partyType}Payment`)
+    .where(IS_REVERSED, '=', 0)
+    .orderBy('partyTransaction.occurredAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { ...party, lastPaymentDate: lastPayment?.businessDate ?? null };
+}
