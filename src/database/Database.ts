@@ -3,10 +3,11 @@ import type { Kysely } from 'kysely';
 import type { ChangeLogRow } from './schema/changeLogTable';
 import type { DerivedRows } from './schema/DerivedRows';
 import type { DocumentRows } from './schema/documentTables';
+import type { DraftRows } from './schema/DraftRows';
 import type { MasterRows } from './schema/masterTables';
 
 /** Master tables also have the lookup columns that upsertMasterRows computes. */
-export interface Tables extends MasterRows, DocumentRows, DerivedRows {
+export interface Tables extends MasterRows, DocumentRows, DerivedRows, DraftRows {
   product: MasterRows['product'] & { searchText: string };
   customer: MasterRows['customer'] & { searchText: string };
   supplier: MasterRows['supplier'] & { searchText: string };

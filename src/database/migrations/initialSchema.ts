@@ -343,4 +343,24 @@ create table localValue (
   key text primary key,
   value text not null
 ) strict;
+
+create table deliveryDraftLine (
+  sequenceNumber integer primary key,
+  id text not null unique,
+  draftId text not null,
+  productId text not null,
+  quantity integer not null,
+  unitCost integer,
+  fixedAmount integer,
+  expiryDate text,
+  newSalePrice integer
+) strict;
+create index deliveryDraftLineByProduct on deliveryDraftLine (productId);
+
+create table stockCountDraftLine (
+  sequenceNumber integer primary key,
+  productId text not null unique,
+  countedQuantity integer not null,
+  countedAt integer not null
+) strict;
 `;

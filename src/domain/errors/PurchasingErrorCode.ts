@@ -1,1 +1,2 @@
-export type PurchasingErrorCode = 'supplierRequired';
+export type PurchasingErrorCode =
+  'supplierRequired' | 'supplierArchived' | 'countedProductUntracked' | 'productOutsideCount';

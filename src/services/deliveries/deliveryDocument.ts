@@ -2,21 +2,24 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { DocumentRows } from '@/database/schema/documentTables';
 import { DELIVERY_ACCOUNTS, priceDeliveryLine } from '@/domain/deliveryPricing';
+import { DomainError } from '@/domain/errors/DomainError';
 import { signedAmountSchema } from '@/domain/inputSchemas';
 import { creditAccount, debitAccount } from '@/domain/ledger';
 import { parseInput } from '@/domain/parseInput';
 
+import { getParty } from '../parties/getParty';
 import type { ServiceContext } from '../ServiceContext';
 import type { DeliveryFields } from './deliveryInputSchema';
-import { requireOpenShift } from '../shifts/currentShift';
+import { findOpenShift, requireOpenShift } from '../shifts/currentShift';
 import { StockMovementBuilder } from '../stock/StockMovementBuilder';
 import { appendDocument, type DraftRow } from '../writePath/appendDocument';
 import type { TransactionContext } from '../writePath/runInTransaction';
 
 export type Delivery = DocumentRows['delivery'];
+export type DeliveryDocumentType = 'delivery' | 'supplierReturn';
 
 interface DeliveryDocument extends Pick<DeliveryFields, 'id' | 'supplierId' | 'method' | 'note'> {
-  type: 'delivery' | 'supplierReturn';
+  type: DeliveryDocumentType;
   /** Quantities and amounts are negative on a supplier return. */
   lines: DraftRow<'deliveryLine'>[];
   movements: DraftRow<'stockMovement'>[];
@@ -45,6 +48,12 @@ export async function loadPricedLines(
   return { stock, lines };
 }
 
+/** A draft can outlive its supplier, whose balance no list would show. */
+async function requireActiveSupplier(context: ServiceContext, supplierId: string) {
+  const { name, isArchived } = await getParty(context, { partyType: 'supplier', partyId: supplierId });
+  if (isArchived) throw new DomainError('supplierArchived', { field: 'supplierId', supplierName: name });
+}
+
 export async function appendDeliveryDocument(
   transaction: TransactionContext,
   { id, type, supplierId, method, note, lines, movements }: DeliveryDocument,
@@ -55,12 +64,14 @@ export async function appendDeliveryDocument(
   const amount = parseInput(signedAmountSchema, netTotal + vatTotal);
   const valueDelta = sumBy(movements, (movement) => movement.valueDelta);
   const delivery = { supplierId, method, netTotal, vatTotal };
+  const shift = await (method === 'cash' ? requireOpenShift(transaction) : findOpenShift(transaction));
+  if (supplierId !== null) await requireActiveSupplier(transaction, supplierId);
 
   const header = await appendDocument(transaction, {
     id,
     type,
     note,
-    shiftId: method === 'cash' ? (await requireOpenShift(transaction)).id : null,
+    shiftId: shift?.id,
     rows: {
       delivery: [delivery],
       deliveryLine: lines,

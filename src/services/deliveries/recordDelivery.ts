@@ -6,6 +6,7 @@ import { parseInput } from '@/domain/parseInput';
 import type { ServiceContext } from '../ServiceContext';
 import { appendDeliveryDocument, findDelivery, loadPricedLines, type Delivery } from './deliveryDocument';
 import { deliveryInputSchema, type DeliveryFields } from './deliveryInputSchema';
+import { resetReorderQuantities } from '../reorder/reorderDraft';
 import { requireOwnerRole } from '../session/role';
 import { runInTransaction, type TransactionContext } from '../writePath/runInTransaction';
 import { updateEntities } from '../writePath/writeEntities';
@@ -33,6 +34,7 @@ async function appendDelivery(transaction: TransactionContext, fields: DeliveryF
     },
   }));
   await updateEntities(transaction, 'product', productUpdates);
+  await resetReorderQuantities(transaction, { productIds: lines.map((line) => line.productId) });
   return appendDeliveryDocument(transaction, {
     ...fields,
     type: 'delivery',

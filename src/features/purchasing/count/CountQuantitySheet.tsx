@@ -1,0 +1,80 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useCommand } from '@/components/data/useCommand';
+import type { Quantity } from '@/domain/quantity';
+import { useLocalization } from '@/i18n/useLocalization';
+import type { ProductSummary } from '@/services/catalog/productSummary';
+import { removeCountedQuantity, setCountedQuantity } from '@/services/stockCounts/countedQuantity';
+import { IconButton } from '@/ui/IconButton';
+import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
+import { layoutStyles } from '@/ui/layoutStyles';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
+
+export interface CountSelection {
+  product: ProductSummary;
+  /** Null if the product has not been counted. */
+  countedQuantity: Quantity | null;
+}
+
+export function CountQuantitySheet({
+  product,
+  countedQuantity,
+  onClose,
+}: CountSelection & { onClose: () => void }) {
+  const { t, formatQuantity } = useLocalization();
+  const setQuantity = useCommand(setCountedQuantity);
+  const removeQuantity = useCommand(removeCountedQuantity);
+  const input = useKeypadInput(product.unit, countedQuantity);
+  const [isAdding, setIsAdding] = useState(false);
+  const totalQuantity = (input.value ?? 0) + (isAdding ? (countedQuantity ?? 0) : 0);
+
+  function selectMode(nextIsAdding: boolean) {
+    setIsAdding(nextIsAdding);
+    input.setValue(nextIsAdding ? null : countedQuantity);
+  }
+
+  async function saveCount() {
+    await setQuantity({ productId: product.id, quantity: totalQuantity });
+    onClose();
+  }
+
+  async function removeCount() {
+    await removeQuantity({ productId: product.id });
+    onClose();
+  }
+
+  return (
+    <KeypadSheet
+      title={product.name}
+      input={input}
+      caption={
+        isAdding
+          ? t('purchasing.count.newTotal', { quantity: formatQuantity(totalQuantity, product.unit) })
+          : t('purchasing.count.expected', { quantity: formatQuantity(product.quantity, product.unit) })
+      }
+      submitLabel={t('common.done')}
+      onSubmit={saveCount}
+      onClose={onClose}
+    >
+      {countedQuantity !== null && (
+        <View style={layoutStyles.row}>
+          <View style={layoutStyles.fill}>
+            <SegmentedControl
+              label={t('common.quantity')}
+              options={[
+                { value: false, label: t('common.total') },
+                { value: true, label: t('purchasing.count.addMore') },
+              ]}
+              value={isAdding}
+              onChange={selectMode}
+            />
+          </View>
+          <IconButton icon={Trash} label={t('common.remove')} onPress={removeCount} />
+        </View>
+      )}
+    </KeypadSheet>
+  );
+}

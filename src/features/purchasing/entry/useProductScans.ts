@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { useDependencies, useServiceContext } from '@/components/contexts';
+import type { CameraCaptionProps } from '@/components/scanner/CameraCaption';
+import { ONE_UNIT, type Quantity } from '@/domain/quantity';
+import { useLocalization } from '@/i18n/useLocalization';
+import { findProductByBarcode } from '@/services/catalog/findProductByBarcode';
+import type { ProductSummary } from '@/services/catalog/productSummary';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
+import type { CatalogPrompt } from './CatalogPromptSheet';
+
+export interface ProductScanOptions {
+  canCreateProduct: boolean;
+  /** Adds a scanned unit or pack, and resolves to the product's new quantity. */
+  onAddQuantity: (input: { productId: string; quantity: Quantity }) => Promise<Quantity>;
+  /** Asks for the quantity of a product that was searched, created, or is sold by weight or volume. */
+  onSelectProduct: (product: ProductSummary) => unknown;
+}
+
+/** Resolves each scanned code to a quantity, a request for a quantity, or a catalog prompt. */
+export function useProductScans(
+  { canCreateProduct, onAddQuantity, onSelectProduct }: ProductScanOptions,
+  onPrompt: (prompt: CatalogPrompt) => void,
+) {
+  const { t, formatQuantity } = useLocalization();
+  const context = useServiceContext();
+  const { haptics } = useDependencies();
+  const [caption, setCaption] = useState<CameraCaptionProps | null>(null);
+  useAnnouncement(caption?.message ?? null);
+
+  function handleUnknownCode(barcode: string) {
+    haptics.playFeedback('error');
+    if (canCreateProduct) onPrompt({ type: 'create', barcode });
+    else setCaption({ kind: 'warning', message: t('purchasing.unknownBarcode') });
+  }
+
+  async function handleScan(code: string) {
+    setCaption(null);
+    const match = await findProductByBarcode(context, { code });
+    if (!match) return handleUnknownCode(code);
+    const { product, packSize } = match;
+    if (product.isArchived) return onPrompt({ type: 'reactivate', product });
+    if (product.unit !== 'piece' && packSize === 1) return onSelectProduct(product);
+
+    const quantity = await onAddQuantity({ productId: product.id, quantity: packSize * ONE_UNIT });
+    setCaption({ kind: 'success', message: `${formatQuantity(quantity, product.unit)} × ${product.name}` });
+  }
+
+  return { caption, handleScan };
+}
