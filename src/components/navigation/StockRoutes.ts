@@ -1,5 +1,10 @@
+import type { StockFilter } from '@/domain/stockStatus';
+
 export type StockRoutes = {
-  Stock: { filter: 'all' | 'low' | 'out' | 'expiring' | 'expired' } | undefined;
+  Stock: { filter: StockFilter } | undefined;
   ProductDetail: { productId: string };
-  ProductForm: { productId?: string; barcode?: string } | undefined;
+  /** Edits productId, or creates a product with barcode and name filled in. */
+  ProductForm: { productId?: string; barcode?: string; name?: string } | undefined;
+  StockAdjust: { productId: string };
+  Categories: undefined;
 };

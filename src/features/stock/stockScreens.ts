@@ -1,5 +1,12 @@
 import type { FeatureScreens } from '@/components/navigation/Routes';
 
-import { StockScreen } from './StockScreen';
+import { StockAdjustScreen } from './adjust/StockAdjustScreen';
+import { CategoriesScreen } from './categories/CategoriesScreen';
+import { ProductDetailScreen } from './detail/ProductDetailScreen';
+import { ProductFormScreen } from './form/ProductFormScreen';
+import { StockScreen } from './list/StockScreen';
 
-export const stockScreens: FeatureScreens = { insideTabs: { Stock: StockScreen }, aboveTabs: {} };
+export const stockScreens: FeatureScreens = {
+  insideTabs: { Stock: StockScreen, ProductDetail: ProductDetailScreen, Categories: CategoriesScreen },
+  aboveTabs: { ProductForm: ProductFormScreen, StockAdjust: StockAdjustScreen },
+};

@@ -15,6 +15,7 @@ import { runInTransaction } from '../writePath/runInTransaction';
 import { createEntities, updateEntity } from '../writePath/writeEntities';
 
 export type Category = MasterRows['category'];
+export type CountedCategory = Category & { productCount: number };
 
 export const categoryInputSchema = v.object({
   name: nameSchema,
@@ -47,7 +48,7 @@ export function listCategories({ database }: ServiceContext): Promise<Category[]
   return selectCategories(database).execute();
 }
 
-export function listCategoriesWithProductCount({ database }: ServiceContext) {
+export function listCategoriesWithProductCount({ database }: ServiceContext): Promise<CountedCategory[]> {
   return selectCategories(database).select(PRODUCT_COUNT).execute();
 }
 

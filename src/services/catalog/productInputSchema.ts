@@ -22,7 +22,7 @@ export const packSizeSchema = v.pipe(
   v.maxValue(MAXIMUM_PACK_SIZE, 'numberTooLarge'),
 );
 
-const barcodeInputSchema = v.object({
+export const barcodeInputSchema = v.object({
   code: v.pipe(codeSchema, v.nonEmpty('valueRequired')),
   packSize: v.optional(packSizeSchema, 1),
   packPrice: v.nullish(amountSchema, null),
@@ -49,5 +49,6 @@ export const productInputSchema = v.object({
   tracksStock: v.optional(v.boolean(), true),
 });
 
+export type ProductBarcode = v.InferOutput<typeof barcodeInputSchema>;
 export type ProductInput = v.InferInput<typeof productInputSchema>;
 export type ProductFields = v.InferOutput<typeof productInputSchema>;

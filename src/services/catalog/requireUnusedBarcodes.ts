@@ -10,35 +10,31 @@ interface BarcodeOwner {
   barcodes: readonly { code: string }[];
 }
 
-function createBarcodeError(productName: string): DomainError {
-  return new DomainError('barcodeInUse', { field: 'barcodes', productName });
-}
-
 /** Checked here instead of by a UNIQUE index, because a merge must accept duplicates. */
 export async function requireUnusedBarcodes(
   { database }: ServiceContext,
   products: readonly BarcodeOwner[],
 ): Promise<void> {
-  const productNamesByKey = new Map<string, string>();
-  for (const product of products) {
-    for (const { code } of product.barcodes) {
-      const lookupKey = getBarcodeKey(code);
-      const previousName = productNamesByKey.get(lookupKey);
-      if (previousName !== undefined) throw createBarcodeError(previousName);
-      productNamesByKey.set(lookupKey, product.name);
-    }
-  }
-
-  const conflictingProduct = await database
+  const barcodes = products.flatMap((product) =>
+    product.barcodes.map(({ code }) => ({ code, lookupKey: getBarcodeKey(code), name: product.name })),
+  );
+  const storedBarcodes = await database
     .selectFrom('barcode')
     .crossJoin('product')
-    .select('product.name')
+    .select(['barcode.lookupKey', 'product.name'])
     .whereRef('product.id', '=', 'barcode.productId')
-    .where('barcode.lookupKey', 'in', bindList([...productNamesByKey.keys()]))
+    .where('barcode.lookupKey', 'in', bindList(barcodes.map((barcode) => barcode.lookupKey)))
     .where('barcode.isArchived', '=', 0)
     .where('product.isArchived', '=', 0)
     .where('product.id', 'not in', bindList(products.map((product) => product.id)))
-    .limit(1)
-    .executeTakeFirst();
-  if (conflictingProduct) throw createBarcodeError(conflictingProduct.name);
+    .execute();
+
+  const productNamesByKey = new Map(storedBarcodes.map(({ lookupKey, name }) => [lookupKey, name]));
+  for (const { code, lookupKey, name } of barcodes) {
+    const productName = productNamesByKey.get(lookupKey);
+    if (productName !== undefined) {
+      throw new DomainError('barcodeInUse', { field: 'barcodes', barcode: code, productName });
+    }
+    productNamesByKey.set(lookupKey, name);
+  }
 }

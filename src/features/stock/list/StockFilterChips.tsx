@@ -1,0 +1,47 @@
+import { useServiceQuery } from '@/components/data/useServiceQuery';
+import { STOCK_FILTERS, type StockFilter } from '@/domain/stockStatus';
+import { useLocalization } from '@/i18n/useLocalization';
+import { getStockFilterCounts } from '@/services/stock/getStockFilterCounts';
+import { Chip } from '@/ui/Chip';
+import { ChipRow } from '@/ui/ChipRow';
+
+import { STATUS_TONES } from '../useStatusLabels';
+import type { ListCriteria } from './useListCriteria';
+
+interface StockFilterChipsProps {
+  /** Shown until the counts of criteria.categoryId have loaded. */
+  catalogCounts: Record<StockFilter, number>;
+  criteria: ListCriteria;
+  onChange: (filter: StockFilter) => void;
+}
+
+export function StockFilterChips({ catalogCounts, criteria, onChange }: StockFilterChipsProps) {
+  const { t, formatInteger } = useLocalization();
+  const { categoryId } = criteria;
+  const { data: counts = catalogCounts } = useServiceQuery(
+    getStockFilterCounts,
+    categoryId ? { categoryId } : {},
+  );
+
+  function describeFilter(filter: StockFilter) {
+    const label = t(`stock.filters.${filter}`);
+    const countText = formatInteger(counts[filter]);
+    if (filter === 'all') return { label: `${label} ${countText}` };
+    return counts[filter] === 0
+      ? { label }
+      : { label, badge: { label: countText, tone: STATUS_TONES[filter] } };
+  }
+
+  return (
+    <ChipRow>
+      {STOCK_FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          isSelected={filter === criteria.filter}
+          onPress={() => onChange(filter)}
+          {...describeFilter(filter)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
