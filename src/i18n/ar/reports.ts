@@ -175,7 +175,6 @@ export const reports: Translation<typeof source, 'ar'> = {
   },
   exportPdf: 'تصدير PDF',
   exportCsv: 'تصدير CSV',
-  useCsv: 'استخدام CSV',
   exporting: 'جارٍ تجهيز الملف',
   pdf: {
     page: 'صفحة {{pageNumber}} من {{pageCount}}',
@@ -190,6 +189,7 @@ export const reports: Translation<typeof source, 'ar'> = {
     share: 'مشاركة الملف',
   },
   errors: {
-    pdfRowLimitExceeded: 'في هذا التقرير أكثر من {{limit, integer}} سطر، وهذا كثير على ملف PDF.',
+    pdfRowLimitExceeded:
+      'يتسع ملف PDF لـ {{limit, integer}} سطر كحد أقصى. صدّر التقرير بصيغة CSV أو اختر أيامًا أقل.',
   },
 };

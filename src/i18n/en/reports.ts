@@ -173,7 +173,6 @@ export const reports = {
   },
   exportPdf: 'Export PDF',
   exportCsv: 'Export CSV',
-  useCsv: 'Use CSV',
   exporting: 'Preparing the file',
   pdf: {
     page: 'Page {{pageNumber}} of {{pageCount}}',
@@ -188,6 +187,7 @@ export const reports = {
     share: 'Share zip',
   },
   errors: {
-    pdfRowLimitExceeded: 'This report has more than {{limit, integer}} rows, too many for a PDF.',
+    pdfRowLimitExceeded:
+      'A PDF holds up to {{limit, integer}} rows. Export this report as CSV, or choose fewer days.',
   },
 };

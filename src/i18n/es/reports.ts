@@ -176,7 +176,6 @@ export const reports: Translation<typeof source, 'es'> = {
   },
   exportPdf: 'Exportar PDF',
   exportCsv: 'Exportar CSV',
-  useCsv: 'Usar CSV',
   exporting: 'Preparando el archivo',
   pdf: {
     page: 'Página {{pageNumber}} de {{pageCount}}',
@@ -191,6 +190,7 @@ export const reports: Translation<typeof source, 'es'> = {
     share: 'Compartir zip',
   },
   errors: {
-    pdfRowLimitExceeded: 'Este informe tiene más de {{limit, integer}} filas, demasiadas para un PDF.',
+    pdfRowLimitExceeded:
+      'Un PDF admite hasta {{limit, integer}} filas. Exporta este informe en CSV o elige menos días.',
   },
 };

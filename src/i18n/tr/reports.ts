@@ -176,7 +176,6 @@ export const reports: Translation<typeof source, 'tr'> = {
   },
   exportPdf: 'PDF aktar',
   exportCsv: 'CSV aktar',
-  useCsv: 'CSV kullan',
   exporting: 'Dosya hazırlanıyor',
   pdf: {
     page: 'Sayfa {{pageNumber}} / {{pageCount}}',
@@ -192,6 +191,7 @@ export const reports: Translation<typeof source, 'tr'> = {
     share: 'Zip paylaş',
   },
   errors: {
-    pdfRowLimitExceeded: 'Bu rapor {{limit, integer}} satırdan uzun, PDF için çok fazla.',
+    pdfRowLimitExceeded:
+      'PDF en fazla {{limit, integer}} satır alır. Raporu CSV olarak aktarın veya daha az gün seçin.',
   },
 };

@@ -27,7 +27,7 @@ export interface ReportTable {
   title: string;
   subtitle?: string;
   /** The columns that identify a row. A phone always shows them. */
-  labelColumns: ReportColumn[];
+  labelColumns: [ReportColumn, ...ReportColumn[]];
   figureColumns: ReportColumn[];
   /** The sets of figures that a phone shows one at a time. Defaults to figureColumns. */
   columnSets?: { label: string; columns: ReportColumn[] }[];

@@ -8,7 +8,7 @@ import { requirePro } from '../license/proStatus';
 import type { ServiceContext } from '../ServiceContext';
 import { requireOwnerRole } from '../session/role';
 
-export const REPORT_IDS = [
+const REPORT_IDS = [
   'dailySummary',
   'endOfDay',
   'productSales',
@@ -24,6 +24,11 @@ const dateRangeSchema = v.pipe(
   v.object({ startDate: calendarDateSchema, endDate: calendarDateSchema }),
   v.check(({ startDate, endDate }) => startDate <= endDate, 'inputInvalid'),
 );
+
+/** Returns the reports of a business in menu order. */
+export function listReportIds(isVatEnabled: boolean): ReportId[] {
+  return REPORT_IDS.filter((reportId) => isVatEnabled || reportId !== 'vat');
+}
 
 export function isProReport(reportId: ReportId): boolean {
   return reportId !== 'dailySummary' && reportId !== 'endOfDay';

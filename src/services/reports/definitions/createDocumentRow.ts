@@ -1,10 +1,9 @@
 import type { Localization } from '@/i18n/createLocalization';
 
 import type { DocumentHeader } from '../queries/documentHeader';
-import type { ReportRow } from '../Report';
-import type { ReportColumn } from '../reportColumns';
+import type { ReportRow, ReportTable } from '../Report';
 
-export const DOCUMENT_LABEL_COLUMNS: ReportColumn[] = ['localTime', 'description', 'details'];
+export const DOCUMENT_LABEL_COLUMNS: ReportTable['labelColumns'] = ['localTime', 'description', 'details'];
 
 /** Returns the DOCUMENT_LABEL_COLUMNS and the link of a row that stands for one document. */
 export function createDocumentRow(header: DocumentHeader, t: Localization['t']): ReportRow {

@@ -2,7 +2,7 @@ import { QUANTITY_EXPONENT } from '@/domain/quantity';
 import { PERCENT_EXPONENT } from '@/domain/vat';
 import type { Localization } from '@/i18n/createLocalization';
 
-import { createStepOptions } from './createStepOptions';
+import { divideProgress } from '../../backup/archive/divideProgress';
 import { readTableRows } from './readTableRows';
 import { createDecimalCell, createTrimmedDecimalCell, type CsvCell, type CsvRow } from '../../csv/encodeCsv';
 import type { LongTaskOptions } from '../../longTask';
@@ -52,7 +52,8 @@ export async function* generateCsvRows(report: Report, options: CsvOptions): Asy
     ...notices.map((notice) => [notice.message]),
   ];
 
-  for (const [tableIndex, table] of tables.entries()) {
+  const startStep = divideProgress(options, tables.length);
+  for (const table of tables) {
     const columns = [...table.labelColumns, ...table.figureColumns];
     const createRow = (row: ReportRow): CsvRow => {
       const cells = columns.flatMap((column) => createCells(row, column, localization));
@@ -64,7 +65,7 @@ export async function* generateCsvRows(report: Report, options: CsvOptions): Asy
       [table.title, table.subtitle ?? null],
       columns.flatMap((column) => createHeadings(column, localization)),
     ];
-    for await (const rows of readTableRows(table, createStepOptions(options, tableIndex, tables.length))) {
+    for await (const rows of readTableRows(table, startStep(1))) {
       // Group subtotals are left out, because a spreadsheet's SUM would count their rows twice.
       yield rows.filter((row) => !row.subRows).map(createRow);
     }

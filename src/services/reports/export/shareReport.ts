@@ -2,7 +2,7 @@ import type { Localization } from '@/i18n/createLocalization';
 import type { AppDependencies } from '@/platform/AppDependencies';
 
 import { buildFileName } from './buildFileName';
-import { createStepOptions } from './createStepOptions';
+import { divideProgress } from '../../backup/archive/divideProgress';
 import { generateCsvRows } from './generateCsvRows';
 import { getBusiness } from '../../business/getBusiness';
 import { shareCsvFile } from '../../csv/shareCsvFile';
@@ -19,12 +19,9 @@ export interface ExportOptions extends LongTaskOptions {
 export async function shareReportPdf(context: ServiceContext, report: Report, options: ExportOptions) {
   const { fileSystem, printer, sharing } = options.dependencies;
   const business = await getBusiness(context);
-  const printJob = await buildPrintJob(
-    context,
-    report,
-    options.localization,
-    createStepOptions(options, 0, 2),
-  );
+  // The second half of the task is rendering, which reports no progress.
+  const layoutOptions = divideProgress(options, 2)(1);
+  const printJob = await buildPrintJob(context, report, options.localization, layoutOptions);
   const bytes = await printer.renderPdf(printJob);
   await reportProgress(options, 1);
   const uri = await fileSystem.writeCacheFile(`${buildFileName(business.name, report)}.pdf`, [bytes]);

@@ -14,7 +14,7 @@ import { getBusiness } from '../../business/getBusiness';
 import { getIsPro } from '../../license/proStatus';
 import type { LongTaskOptions } from '../../longTask';
 import type { ServiceContext } from '../../ServiceContext';
-import { createStepOptions } from '../export/createStepOptions';
+import { divideProgress } from '../../backup/archive/divideProgress';
 import { readTableRows } from '../export/readTableRows';
 import { formatDateRange } from '../formatReportValue';
 import type { Report, ReportRow } from '../Report';
@@ -28,12 +28,10 @@ const MAXIMUM_PORTRAIT_FIGURE_COUNT = 6;
 async function readTables({ tables }: Report, options: LongTaskOptions): Promise<FlatTable[]> {
   const flatTables: FlatTable[] = [];
   let rowCount = 0;
-  for (const [tableIndex, table] of tables.entries()) {
+  const startStep = divideProgress(options, tables.length);
+  for (const table of tables) {
     const rows: ReportRow[] = [];
-    for await (const rowChunk of readTableRows(
-      table,
-      createStepOptions(options, tableIndex, tables.length),
-    )) {
+    for await (const rowChunk of readTableRows(table, startStep(1))) {
       rowCount += rowChunk.length;
       if (rowCount > PDF_ROW_LIMIT) throw new DomainError('pdfRowLimitExceeded', { limit: PDF_ROW_LIMIT });
       rows.push(...rowChunk);

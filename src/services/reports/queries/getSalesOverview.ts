@@ -8,6 +8,7 @@ import { LOCAL_EPOCH_SECONDS } from './documentHeader';
 import { getDailySummary } from './getDailySummary';
 import { getSalesChart } from './getSalesChart';
 import { getCurrentDate } from '../../getCurrentDate';
+import { getPartyTotals } from '../../parties/getPartyTotals';
 import type { ServiceContext } from '../../ServiceContext';
 import { getComparisonRange, resolvePeriod, type ReportPeriod } from '../reportPeriod';
 import { sumFields } from '../sumFields';
@@ -31,16 +32,6 @@ async function sumLaterSales({ database, clock }: ServiceContext, date: Calendar
   return totalSales;
 }
 
-async function sumCustomerDebts({ database }: ServiceContext): Promise<Money> {
-  const { owedAmount } = await database
-    .selectFrom('partyBalance')
-    .select(sql<Money>`coalesce(sum(balance), 0)`.as('owedAmount'))
-    .where('partyType', '=', 'customer')
-    .where('balance', '>', 0)
-    .executeTakeFirstOrThrow();
-  return owedAmount;
-}
-
 /** A period that ends today is unfinished, so previousSales also stops at the current time of day. */
 export async function getSalesOverview(context: ServiceContext, { period }: { period: ReportPeriod }) {
   const currentDate = getCurrentDate(context.clock);
@@ -48,13 +39,14 @@ export async function getSalesOverview(context: ServiceContext, { period }: { pe
   const days = await getDailySummary(context, range);
   const comparisonRange = getComparisonRange(period, currentDate);
   const previousDays = await getDailySummary(context, comparisonRange);
-  const laterSales =
-    range.endDate === currentDate ? await sumLaterSales(context, comparisonRange.endDate) : 0;
+  const isUnfinished = range.endDate === currentDate;
+  const laterSales = isUnfinished ? await sumLaterSales(context, comparisonRange.endDate) : 0;
   return {
     ...sumFields(days, ['totalSales', 'profit', 'saleCount', 'uncostedAmount']),
     comparisonRange,
+    isUnfinished,
     previousSales: sumBy(previousDays, (day) => day.totalSales) - laterSales,
-    owedAmount: await sumCustomerDebts(context),
+    owedAmount: (await getPartyTotals(context, { partyType: 'customer' })).debtTotal,
     chart: await getSalesChart(context, range, days),
   };
 }
