@@ -8,7 +8,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 
 import { createIdGenerator } from '../createIdGenerator';
 import type { LongTaskOptions } from '../longTask';
-import { divideProgress } from './archive/divideProgress';
+import { divideProgress } from '../divideProgress';
 import { findInconsistency } from './archive/findInconsistency';
 import { loadArchive } from './archive/loadArchive';
 import type { Archive } from './archive/openArchive';

@@ -6,11 +6,11 @@ import { SCHEMA_VERSION } from '@/database/migrateDatabase';
 import { getColumnNames } from '@/database/writeRows';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
-import { addCompressedFile, ZIP_OPTIONS } from './addCompressedFile';
+import { addCompressedFile, ZIP_OPTIONS } from '../../zip/addCompressedFile';
 import { ARCHIVE_TABLES } from './archiveTables';
 import { countRecords } from './countRecords';
-import { divideProgress } from './divideProgress';
-import { iterateZipStream } from './iterateZipStream';
+import { divideProgress } from '../../divideProgress';
+import { iterateZipStream } from '../../zip/iterateZipStream';
 import { ARCHIVE_FORMAT, MANIFEST_FILE_NAME, type TableFile, type TableManifest } from './manifest';
 import { readTableFiles } from './readTableFiles';
 import { assignRowNumbers } from './rowNumbers';

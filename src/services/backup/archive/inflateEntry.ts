@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { JSZipObject } from 'jszip';
 
-import { iterateZipStream } from './iterateZipStream';
+import { iterateZipStream } from '../../zip/iterateZipStream';
 import { createInflationError } from './manifest';
 import { reportProgress, type LongTaskOptions } from '../../longTask';
 

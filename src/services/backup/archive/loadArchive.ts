@@ -10,7 +10,7 @@ import { getColumnNames, upsertMasterRows } from '@/database/writeRows';
 import { DomainError } from '@/domain/errors/DomainError';
 
 import { ARCHIVE_TABLES, isMasterTable, type ArchiveTable } from './archiveTables';
-import { divideProgress } from './divideProgress';
+import { divideProgress } from '../../divideProgress';
 import type { Archive } from './openArchive';
 import { assignRowNumbers, decodeColumn } from './rowNumbers';
 import { splitRowBatches } from './tableFileContent';

@@ -1,4 +1,4 @@
-import type { LongTaskOptions } from '../../longTask';
+import type { LongTaskOptions } from './longTask';
 
 /** Returns a function that gives each consecutive step its options, by the step's part of totalWeight. */
 export function divideProgress(

@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import JSZip from 'jszip';
 
 import { iterateZipStream } from './iterateZipStream';
-import { reportProgress, type LongTaskOptions } from '../../longTask';
+import { reportProgress, type LongTaskOptions } from '../longTask';
 
 export const ZIP_OPTIONS = {
   type: 'uint8array',
