@@ -20,8 +20,8 @@ export const reports: Translation<typeof source, 'ar'> = {
   nextDay: 'اليوم التالي',
   overview: {
     owed: 'ديون لك',
-    comparison: '{{period}}: {{amount, money}}',
-    partialComparison: '{{period}} حتى هذا الوقت: {{amount, money}}',
+    comparison: 'في الفترة السابقة {{amount, money}}',
+    partialComparison: 'في مثل هذا الوقت من الفترة السابقة {{amount, money}}',
     noSales: 'لا مبيعات في هذه الفترة بعد',
   },
   emptyTitle: 'لا شيء لعرضه',

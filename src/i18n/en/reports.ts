@@ -17,8 +17,8 @@ export const reports = {
   nextDay: 'Next day',
   overview: {
     owed: 'Owed to you',
-    comparison: '{{period}}: {{amount, money}}',
-    partialComparison: '{{period}}, to this time: {{amount, money}}',
+    comparison: '{{amount, money}} in the previous period',
+    partialComparison: '{{amount, money}} at this point of the previous period',
     noSales: 'No sales in this period yet',
   },
   emptyTitle: 'Nothing to show',

@@ -20,8 +20,8 @@ export const reports: Translation<typeof source, 'es'> = {
   nextDay: 'Día siguiente',
   overview: {
     owed: 'Te deben',
-    comparison: '{{period}}: {{amount, money}}',
-    partialComparison: '{{period}}, a esta hora: {{amount, money}}',
+    comparison: '{{amount, money}} en el periodo anterior',
+    partialComparison: '{{amount, money}} a esta altura del periodo anterior',
     noSales: 'Aún no hay ventas en este periodo',
   },
   emptyTitle: 'No hay nada que mostrar',

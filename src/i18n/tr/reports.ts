@@ -20,8 +20,8 @@ export const reports: Translation<typeof source, 'tr'> = {
   nextDay: 'Sonraki gün',
   overview: {
     owed: 'Alacak',
-    comparison: '{{period}}: {{amount, money}}',
-    partialComparison: '{{period}}, bu saate kadar: {{amount, money}}',
+    comparison: 'Önceki dönemde {{amount, money}}',
+    partialComparison: 'Önceki dönemin bu anında {{amount, money}}',
     noSales: 'Bu dönemde henüz satış yok',
   },
   emptyTitle: 'Gösterilecek bir şey yok',

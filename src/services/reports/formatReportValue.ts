@@ -23,7 +23,9 @@ export function formatReportValue(row: ReportRow, column: ReportColumn, localiza
     case 'quantity':
       return localization.formatQuantity(Number(value), row.unit ?? 'piece');
     case 'percent':
-      return localization.formatPercent(Number(value));
+      return column === 'vatRateBasisPoints'
+        ? localization.formatPercent(Number(value))
+        : localization.formatPercentText((Number(value) / 100).toFixed(1));
     case 'count':
       return localization.formatInteger(Number(value));
   }

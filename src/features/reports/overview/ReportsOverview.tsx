@@ -5,8 +5,8 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { listUncostedNotices } from '@/services/reports/definitions/listUncostedNotices';
 import { getSalesOverview } from '@/services/reports/queries/getSalesOverview';
 import type { ReportPeriod } from '@/services/reports/reportPeriod';
-import { Notice } from '@/ui/Notice';
 import { ScrollContent } from '@/ui/ScrollContent';
+import { Text } from '@/ui/Text';
 
 import { FigureTiles } from '../FigureTiles';
 import { ReportMenu } from './ReportMenu';
@@ -29,7 +29,9 @@ export function ReportsOverview({ period }: { period: ReportPeriod }) {
             ]}
           />
           {listUncostedNotices([overview], t).map((notice) => (
-            <Notice key={notice.message} {...notice} />
+            <Text key={notice.message} variant="label" weight={400} align="center">
+              {notice.message}
+            </Text>
           ))}
           <ReportMenu period={period} />
         </ScrollContent>

@@ -46,7 +46,12 @@ export function SalesBarChart({ chart }: { chart: SalesChart }) {
   return (
     <View style={styles.chart}>
       {selectedBar && (
-        <Text variant="label" weight={600} color={theme.primary} align="end">
+        <Text
+          variant="label"
+          weight={600}
+          color={theme.primary}
+          align={chart.bars.indexOf(selectedBar) < chart.bars.length / 2 ? 'start' : 'end'}
+        >
           {describeBar(selectedBar)}
         </Text>
       )}

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/i18n/useLocalization';
-import { formatDateRange } from '@/services/reports/formatReportValue';
 import type { SalesOverview } from '@/services/reports/queries/getSalesOverview';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
@@ -23,7 +22,7 @@ function ChangeBadge({ overview: { totalSales, previousSales } }: { overview: Sa
 }
 
 export function SalesCard({ overview }: { overview: SalesOverview }) {
-  const { t, formatMoney, formatRelativeDate } = useLocalization();
+  const { t, formatMoney } = useLocalization();
   const hasComparison = overview.previousSales > 0;
   return (
     <Card style={styles.card}>
@@ -33,7 +32,6 @@ export function SalesCard({ overview }: { overview: SalesOverview }) {
       {hasComparison && (
         <Text variant="label" weight={400}>
           {t(overview.isUnfinished ? 'reports.overview.partialComparison' : 'reports.overview.comparison', {
-            period: formatDateRange(overview.comparisonRange, formatRelativeDate),
             amount: overview.previousSales,
           })}
         </Text>

@@ -6,7 +6,7 @@ import { COLUMN_KINDS, type ReportColumn } from '@/services/reports/reportColumn
 import type { TableModel } from './useReportTable';
 
 /** By the kind of a table's first column. With less room, the figures move below the label. */
-const MINIMUM_LABEL_WIDTHS: Record<string, number> = { text: 112, date: 84, percent: 44 };
+const MINIMUM_LABEL_WIDTHS: Record<string, number> = { text: 100, date: 90, percent: 44 };
 
 interface GridRowProps {
   model: TableModel;
@@ -34,8 +34,8 @@ export function GridRow({ model, label, renderFigure }: GridRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   label: { flexGrow: 1, flexShrink: 1 },
-  figures: { maxWidth: '100%', justifyContent: 'flex-end', marginStart: 'auto' },
-  figure: { maxWidth: '100%' },
+  figures: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -46,7 +46,7 @@ export function TableHeading({ model }: { model: TableModel }) {
       <GridRow
         model={model}
         label={renderHeading(model.table.labelColumns[0], 'start')}
-        renderFigure={(column) => renderHeading(column, 'end')}
+        renderFigure={(column) => renderHeading(column, model.figureAlignment)}
       />
     </View>
   );

@@ -62,7 +62,7 @@ export function TableRow({ model, row, rowModel, onOpenLink }: TableRowProps) {
       variant="secondary"
       weight={isEmphasized ? 600 : 500}
       color={getFigureColor(row, column, theme)}
-      align="end"
+      align={model.figureAlignment}
     >
       {formatTableCell(row, column, localization)}
     </Text>

@@ -6,11 +6,13 @@ import type { ReportRow } from '@/services/reports/Report';
 import { COLUMN_KINDS, type ReportColumn } from '@/services/reports/reportColumns';
 
 function formatLabelPart(row: ReportRow, column: ReportColumn, localization: Localization): string {
-  const { formatDatePattern, formatShortDate, formatRelativeDateTime } = localization;
+  const { formatDate, formatDatePattern, formatShortDate, formatRelativeDateTime } = localization;
   const value = String(row[column]);
   switch (COLUMN_KINDS[column]) {
-    case 'date':
-      return `${formatDatePattern(value, 'EEE')} ${formatShortDate(value)}`;
+    case 'date': {
+      const needsYear = formatShortDate(value) === formatDate(value);
+      return needsYear ? formatDate(value) : formatDatePattern(value, 'EEE d MMM');
+    }
     case 'dateTime':
       return formatRelativeDateTime(parseISO(value).getTime());
     default:

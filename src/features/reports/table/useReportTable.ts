@@ -60,7 +60,7 @@ function useFigureWidths(table: ReportTable, columns: ReportColumn[]) {
 
 /** Holds the sorting, the expanded groups and the visible column set of table. */
 export function useReportTable(table: ReportTable) {
-  const { language } = useLocalization();
+  const { language, direction } = useLocalization();
   const [columnSetIndex, setColumnSetIndex] = useState(0);
   const visibleColumns = table.columnSets?.[columnSetIndex]?.columns ?? table.figureColumns;
   const instance = useTable({
@@ -77,6 +77,8 @@ export function useReportTable(table: ReportTable) {
     figures: useFigureWidths(table, visibleColumns),
     /** A grid has column headings. Otherwise a row shows its first figure with the second below it. */
     isGrid: visibleColumns.length > 1 && visibleColumns[0] !== 'amount',
+    /** Digits run left to right in every language, so decimals line up only on the right. */
+    figureAlignment: direction === 'rtl' ? ('start' as const) : ('end' as const),
     rows: instance.getRowModel().rows,
     getColumn: (column: ReportColumn) => instance.getColumn(column),
   };

@@ -1,18 +1,29 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Localization } from '@/i18n/createLocalization';
 
 import { listCashRows } from '../../shifts/shiftSummaryRows';
 import { formatDeviceName } from '../../sync/formatDeviceName';
-import { formatReportValue } from '../formatReportValue';
 import type { ReportedShift } from '../queries/getReportedShift';
 import type { ReportRow, ReportTable } from '../Report';
+
+function formatShiftTimes(
+  { status, openingLocalTime, closingLocalTime }: ReportedShift,
+  localization: Localization,
+) {
+  const { t, formatDateTime, formatTime } = localization;
+  const openingTime = parseISO(openingLocalTime).getTime();
+  if (status !== 'closed') return `${formatDateTime(openingTime)} · ${t(`shift.status.${status}`)}`;
+  const closingTime = parseISO(closingLocalTime).getTime();
+  const formatClosingTime = isSameDay(openingTime, closingTime) ? formatTime : formatDateTime;
+  return `${formatDateTime(openingTime)} – ${formatClosingTime(closingTime)}`;
+}
 
 /** Returns the reconciliation of shift, from its opening float to its difference. */
 export function createShiftCashTable(shift: ReportedShift, localization: Localization): ReportTable {
   const { t } = localization;
-  const formatLocalTime = (localTime?: string) => formatReportValue({ localTime }, 'localTime', localization);
   const deviceName = formatDeviceName({ id: shift.deviceId, name: shift.deviceName }, t);
-  const ending =
-    shift.status === 'closed' ? formatLocalTime(shift.closingLocalTime) : t(`shift.status.${shift.status}`);
   const countRows: ReportRow[] = [
     { description: t('shift.countedCash'), amount: shift.countedCash },
     {
@@ -24,7 +35,7 @@ export function createShiftCashTable(shift: ReportedShift, localization: Localiz
   ];
   return {
     title: t('reports.tables.shift', { shiftNumber: shift.shiftNumber, deviceName }),
-    subtitle: `${formatLocalTime(shift.openingLocalTime)} – ${ending}`,
+    subtitle: formatShiftTimes(shift, localization),
     labelColumns: shift.closingNote ? ['description', 'details'] : ['description'],
     figureColumns: ['amount'],
     rows: [

@@ -10,6 +10,7 @@ import { generateCsvRows } from './generateCsvRows';
 import type { ExportOptions } from './shareReport';
 import { getBusiness } from '../../business/getBusiness';
 import { encodeCsv } from '../../csv/encodeCsv';
+import { getCurrentDate } from '../../getCurrentDate';
 import { requirePro } from '../../license/proStatus';
 import { reportProgress } from '../../longTask';
 import type { ServiceContext } from '../../ServiceContext';
@@ -42,14 +43,16 @@ async function renderReportPdf(context: ServiceContext, report: Report, options:
   }
 }
 
-/** Opens the share sheet with a zip of every report for range, each as CSV and PDF. */
+/** Opens the share sheet with a zip of every report for month, up to today, each as CSV and PDF. */
 export async function shareReportArchive(
   context: ServiceContext,
-  range: DateRange,
+  month: DateRange,
   options: ExportOptions,
 ): Promise<void> {
   const { localization, dependencies } = options;
   await requirePro(context);
+  const currentDate = getCurrentDate(context.clock);
+  const range = month.endDate > currentDate ? { ...month, endDate: currentDate } : month;
   const business = await getBusiness(context);
   const reportIds = listReportIds((await getSession(context)).isVatEnabled);
   const startStep = divideProgress(options, reportIds.length * STEPS_PER_REPORT);

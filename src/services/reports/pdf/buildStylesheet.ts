@@ -49,7 +49,7 @@ export function buildStylesheet({ width, height }: PageSize): string {
       text-align: start; vertical-align: top; overflow-wrap: anywhere;
     }
     th { vertical-align: bottom; border-color: #838985; }
-    .figure { text-align: end; }
+    .figure { text-align: right; }
     td.figure { white-space: nowrap; }
     .subtotal td, .total td { font-weight: 700; background: #F6F6F3; }
     .total td { background: #E1F3EA; }

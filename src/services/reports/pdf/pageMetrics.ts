@@ -14,11 +14,11 @@ export const KEY_FIGURES_HEIGHT = 58;
 export const TABLE_TITLE_HEIGHT = 34;
 
 export const FONT_SIZE = 9;
-export const LINE_HEIGHT = 13;
+export const LINE_HEIGHT = 12;
 export const CELL_PADDING = 4;
 
 /** The vertical padding and border of a table row. */
-export const ROW_SPACING = 6;
+export const ROW_SPACING = 5;
 
 /** The margin and padding of a notice. */
 export const NOTICE_SPACING = 16;

@@ -14,10 +14,11 @@ export interface Block {
 /** A block starts on a page only if this many of its rows fit there. */
 const MINIMUM_LEADING_ROW_COUNT = 8;
 
+/** Never leaves the last row, usually a total, alone on the next page. */
 function countFittingRows(rows: readonly Fragment[], availableHeight: number): number {
   let usedHeight = 0;
   const overflowIndex = rows.findIndex((row) => (usedHeight += row.height) > availableHeight);
-  return overflowIndex === -1 ? rows.length : overflowIndex;
+  return overflowIndex === -1 ? rows.length : Math.min(overflowIndex, rows.length - 2);
 }
 
 /** Returns the HTML of each page. The iOS renderer repeats no table header, so pages are laid out here. */

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import type { DocumentType } from '@/domain/documentType';
+
 import { DOCUMENT_HEADER_COLUMNS, type DocumentHeader } from './documentHeader';
 import type { ServiceContext } from '../../ServiceContext';
 import { getShiftSummary } from '../../shifts/getShiftSummary';
@@ -18,10 +20,13 @@ export async function getReportedShift(context: ServiceContext, shiftId: string)
     select ${DOCUMENT_HEADER_COLUMNS} from document
     where shiftId = ${shiftId} and type in ('shiftOpen', 'shiftClose')
     order by id desc`.execute(context.database);
+  const findLocalTime = (documentType: DocumentType) =>
+    headers.find((header) => header.documentType === documentType)?.localTime ?? '';
   return {
     ...summary,
     range,
-    openingLocalTime: headers.find((header) => header.documentType === 'shiftOpen')?.localTime,
-    closingLocalTime: headers.find((header) => header.documentType === 'shiftClose')?.localTime,
+    openingLocalTime: findLocalTime('shiftOpen'),
+    /** Empty until the shift is closed. */
+    closingLocalTime: findLocalTime('shiftClose'),
   };
 }

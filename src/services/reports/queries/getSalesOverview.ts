@@ -43,7 +43,6 @@ export async function getSalesOverview(context: ServiceContext, { period }: { pe
   const laterSales = isUnfinished ? await sumLaterSales(context, comparisonRange.endDate) : 0;
   return {
     ...sumFields(days, ['totalSales', 'profit', 'saleCount', 'uncostedAmount']),
-    comparisonRange,
     isUnfinished,
     previousSales: sumBy(previousDays, (day) => day.totalSales) - laterSales,
     owedAmount: (await getPartyTotals(context, { partyType: 'customer' })).debtTotal,
