@@ -2,7 +2,7 @@ import { QUANTITY_EXPONENT } from '@/domain/quantity';
 import { PERCENT_EXPONENT } from '@/domain/vat';
 import type { Localization } from '@/i18n/createLocalization';
 
-import { divideProgress } from '../../backup/archive/divideProgress';
+import { divideProgress } from '../../divideProgress';
 import { readTableRows } from './readTableRows';
 import { createDecimalCell, createTrimmedDecimalCell, type CsvCell, type CsvRow } from '../../csv/encodeCsv';
 import type { LongTaskOptions } from '../../longTask';

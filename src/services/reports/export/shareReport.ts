@@ -2,7 +2,7 @@ import type { Localization } from '@/i18n/createLocalization';
 import type { AppDependencies } from '@/platform/AppDependencies';
 
 import { buildFileName } from './buildFileName';
-import { divideProgress } from '../../backup/archive/divideProgress';
+import { divideProgress } from '../../divideProgress';
 import { generateCsvRows } from './generateCsvRows';
 import { getBusiness } from '../../business/getBusiness';
 import { shareCsvFile } from '../../csv/shareCsvFile';

@@ -5,7 +5,7 @@ import type { DateRange } from '@/domain/calendarDate';
 import { hasErrorCode } from '@/domain/errors/DomainError';
 
 import { buildFileName } from './buildFileName';
-import { divideProgress } from '../../backup/archive/divideProgress';
+import { divideProgress } from '../../divideProgress';
 import { generateCsvRows } from './generateCsvRows';
 import type { ExportOptions } from './shareReport';
 import { getBusiness } from '../../business/getBusiness';
@@ -15,7 +15,7 @@ import { requirePro } from '../../license/proStatus';
 import { reportProgress } from '../../longTask';
 import type { ServiceContext } from '../../ServiceContext';
 import { getSession } from '../../session/getSession';
-import { addCompressedFile, ZIP_OPTIONS } from '../../backup/archive/addCompressedFile';
+import { addCompressedFile, ZIP_OPTIONS } from '../../zip/addCompressedFile';
 import { buildReport } from '../buildReport';
 import { buildPrintJob } from '../pdf/buildPrintJob';
 import type { Report } from '../Report';

@@ -14,7 +14,7 @@ import { getBusiness } from '../../business/getBusiness';
 import { getIsPro } from '../../license/proStatus';
 import type { LongTaskOptions } from '../../longTask';
 import type { ServiceContext } from '../../ServiceContext';
-import { divideProgress } from '../../backup/archive/divideProgress';
+import { divideProgress } from '../../divideProgress';
 import { readTableRows } from '../export/readTableRows';
 import { formatDateRange } from '../formatReportValue';
 import type { Report, ReportRow } from '../Report';
