@@ -6,6 +6,7 @@ import type { PrintJob } from '@/platform/Printer';
 import { browserFileSystem, downloadFile } from './browserFileSystem';
 import { browserSqliteDriver } from './browserSqliteDriver';
 import { drawnCamera } from './drawnCamera';
+import { createFakeNotifications } from '../fakeNotifications';
 
 /** By default, expo-camera's web decoder downloads its WebAssembly module from a CDN. */
 async function configureLocalDecoder() {
@@ -25,6 +26,7 @@ export function createBrowserAdapters() {
   return {
     ...(!usesWebcam && { barcodeScanner: drawnCamera }),
     fileSystem: browserFileSystem,
+    notifications: createFakeNotifications(),
     // A page cannot render a PDF, so the preview downloads the HTML that a phone would convert.
     printer: { renderPdf: async ({ html }) => new TextEncoder().encode(html), openPrintDialog },
     secureStorage: {

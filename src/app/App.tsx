@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DependenciesContext } from '@/components/contexts';
+import { CartProvider } from '@/features/sell/cart/CartProvider';
 import type { AppDependencies } from '@/platform/AppDependencies';
 import { FONT_ASSETS } from '@/ui/typography';
 
@@ -36,7 +37,9 @@ export function App({ dependencies, Layout = Fragment }: AppProps) {
                 <ErrorBoundary FallbackComponent={RenderErrorScreen}>
                   <NavigationProvider>
                     <Layout>
-                      <RootNavigator />
+                      <CartProvider>
+                        <RootNavigator />
+                      </CartProvider>
                     </Layout>
                   </NavigationProvider>
                 </ErrorBoundary>

@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 
 import { TAB_NAMES } from '@/components/navigation/Routes';
+import { useStockAlertCount } from '@/features/alerts/useStockAlertCount';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -14,11 +15,13 @@ import { useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
+const MAXIMUM_BADGE_COUNT = 99;
 const TAB_ICONS = { Sell: ShoppingBasket, Stock: Package, Customers: Users, Reports: ChartColumn, Settings };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
   const { t } = useLocalization();
+  const stockAlertCount = useStockAlertCount();
 
   function selectTab(tabIndex: number) {
     const route = state.routes[tabIndex];
@@ -40,12 +43,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = tabIndex === state.index;
         const color = isSelected ? theme.primary : theme.secondaryText;
         const label = t(`common.tabs.${tabName}`);
+        const badgeCount = tabName === 'Stock' ? stockAlertCount : 0;
         return (
           <Touchable
             key={tabName}
             role="tab"
             aria-selected={isSelected}
-            label={label}
+            label={badgeCount > 0 ? `${label}, ${t('alerts.badge', { count: badgeCount })}` : label}
             onPress={() => selectTab(tabIndex)}
             style={styles.tab}
           >
@@ -56,6 +60,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               ]}
             >
               <Icon icon={TAB_ICONS[tabName]} color={color} />
+              {badgeCount > 0 && (
+                <View style={[styles.badge, { backgroundColor: theme.tones.red.text }]}>
+                  <Text variant="label" weight={600} color={theme.background} allowFontScaling={false}>
+                    {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
+                  </Text>
+                </View>
+              )}
             </View>
             <Text
               variant="label"
@@ -82,6 +93,17 @@ const styles = StyleSheet.create({
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    end: 2,
+    minWidth: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
     borderRadius: RADIUS.full,
   },
   label: { letterSpacing: -0.2 },

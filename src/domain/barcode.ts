@@ -53,3 +53,9 @@ export function getBarcodeKey(code: string): string {
   }
   return /^(\d{8}|\d{11,14})$/.test(text) ? text.padStart(GTIN_LENGTH, '0') : text;
 }
+
+/** Returns the barcode in search text: one word of at least six characters that contains a digit. */
+export function extractTypedBarcode(text: string): string | null {
+  const code = normalizeDigits(text.trim());
+  return /^(?=.*\d)\S{6,}$/.test(code) ? code : null;
+}

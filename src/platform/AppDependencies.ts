@@ -6,6 +6,7 @@ import type { DocumentPicker } from './DocumentPicker';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { Links } from './Links';
+import type { Notifications } from './Notifications';
 import type { Printer } from './Printer';
 import type { ProEntitlement } from './ProEntitlement';
 import type { SecureStorage } from './SecureStorage';
@@ -25,6 +26,7 @@ export interface AppDependencies {
   fileSystem: FileSystem;
   haptics: Haptics;
   links: Links;
+  notifications: Notifications;
   printer: Printer;
   proEntitlement: ProEntitlement;
   secureStorage: SecureStorage;

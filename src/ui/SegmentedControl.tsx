@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -7,6 +8,10 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { RADIUS } from './tokens';
 import { Touchable } from './Touchable';
+
+const CHARACTER_WIDTH = 7.5;
+const ICON_AND_PADDING_WIDTH = 36;
+const MARGIN_WIDTH = 40;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -17,6 +22,12 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
   const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const estimatedWidth = sumBy(
+    options,
+    (option) => option.label.length * CHARACTER_WIDTH * fontScale + ICON_AND_PADDING_WIDTH,
+  );
+  const doIconsFit = estimatedWidth + MARGIN_WIDTH <= width;
   const selectedColor = theme.isDark ? theme.background : theme.surface;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, { backgroundColor: theme.fill }]}>
@@ -33,7 +44,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
           >
-            {option.icon && <Icon icon={option.icon} size={18} color={color} />}
+            {doIconsFit && option.icon && <Icon icon={option.icon} size={18} color={color} />}
             <Text variant="secondary" weight={600} color={color} align="center" style={layoutStyles.shrink}>
               {option.label}
             </Text>

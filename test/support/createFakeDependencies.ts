@@ -1,6 +1,7 @@
 import type { AppDependencies } from '@/platform/AppDependencies';
 import { createFakeBarcodeScanner } from '@dev/fakeBarcodeScanner';
 import { createFakeClock } from '@dev/fakeClock';
+import { createFakeNotifications } from '@dev/fakeNotifications';
 import { createFakeProEntitlement } from '@dev/fakeProEntitlement';
 import { createNodeFileSystem } from '@dev/node/createNodeFileSystem';
 import { createNodeSqliteDriver } from '@dev/node/createNodeSqliteDriver';
@@ -33,6 +34,7 @@ export function createFakeDependencies(dataDirectory: string) {
       getInitialUrl: jest.fn().mockResolvedValue(null),
       subscribeToUrls: jest.fn().mockReturnValue(jest.fn()),
     },
+    notifications: createFakeNotifications(),
     printer: {
       renderPdf: jest.fn().mockResolvedValue(new TextEncoder().encode('%PDF-1.4')),
       openPrintDialog: jest.fn().mockResolvedValue(undefined),

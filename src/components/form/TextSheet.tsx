@@ -10,6 +10,7 @@ import { useForm } from './useForm';
 interface TextSheetProps {
   title: string;
   label: string;
+  submitLabel?: string;
   schema: v.GenericSchema<string>;
   initialValue: string;
   /** The sheet closes when it resolves. */
@@ -18,7 +19,15 @@ interface TextSheetProps {
 }
 
 /** Edits one line of text. */
-export function TextSheet({ title, label, schema, initialValue, onSubmit, onClose }: TextSheetProps) {
+export function TextSheet({
+  title,
+  label,
+  submitLabel,
+  schema,
+  initialValue,
+  onSubmit,
+  onClose,
+}: TextSheetProps) {
   const { t } = useLocalization();
   const form = useForm(v.object({ text: schema }), { text: initialValue });
 
@@ -34,7 +43,7 @@ export function TextSheet({ title, label, schema, initialValue, onSubmit, onClos
       title={title}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label={t('common.save')} onPress={saveText} />}
+      footer={<Button label={submitLabel ?? t('common.save')} onPress={saveText} />}
     >
       <TextField label={label} autoFocus {...form.getFieldProps('text')} />
     </Sheet>

@@ -1,5 +1,6 @@
 export type SettingsRoutes = {
   Settings: undefined;
   VatRates: undefined;
+  OwnerPin: undefined;
   About: undefined;
 };

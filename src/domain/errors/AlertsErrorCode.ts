@@ -1,1 +1,1 @@
-export type AlertsErrorCode = never;
+export type AlertsErrorCode = 'alertSchedulingFailed';

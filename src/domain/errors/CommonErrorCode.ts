@@ -7,6 +7,8 @@ export const VALIDATION_ERROR_CODES = [
   'numberNotPositive',
   'numberTooLarge',
   'dateInvalid',
+  'scalePrefixInvalid',
+  'scaleLayoutTooLong',
 ] as const;
 
 export type CommonErrorCode =

@@ -1,1 +1,1 @@
-export type SellErrorCode = never;
+export type SellErrorCode = 'scalePrefixInUse';

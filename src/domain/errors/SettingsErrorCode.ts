@@ -1,6 +1,10 @@
 export type SettingsErrorCode =
   | 'businessAlreadyExists'
   | 'currencyExponentMismatch'
+  | 'pinNotSet'
+  | 'pinMismatch'
+  | 'pinIncorrect'
+  | 'pinLocked'
   | 'vatRateAlreadyExists'
   | 'vatRateIsDefault'
   | 'vatRateInUse';

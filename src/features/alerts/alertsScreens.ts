@@ -1,3 +1,8 @@
 import type { FeatureScreens } from '@/components/navigation/Routes';
 
-export const alertsScreens: FeatureScreens = { insideTabs: {}, aboveTabs: {} };
+import { AlertSettingsScreen } from './AlertSettingsScreen';
+
+export const alertsScreens: FeatureScreens = {
+  insideTabs: { AlertSettings: AlertSettingsScreen },
+  aboveTabs: {},
+};

@@ -7,19 +7,22 @@ import { useCommand } from '@/components/data/useCommand';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useForm } from '@/components/form/useForm';
 import { LanguageSheet } from '@/components/LanguageSheet';
+import type { ScreenProps } from '@/components/navigation/Routes';
 import { selectCurrency } from '@/domain/currency';
 import { getCurrencyName } from '@/i18n/currencyLabels';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { useLocalization } from '@/i18n/useLocalization';
 import { businessInputSchema, createBusiness } from '@/services/business/createBusiness';
+import { setPendingImportFile } from '@/services/business/pendingImport';
 import { NumberField } from '@/ui/fields/NumberField';
 import { PickerField } from '@/ui/fields/PickerField';
 import { TextField } from '@/ui/fields/TextField';
 
-export function CreateBusinessScreen() {
+export function CreateBusinessScreen({ route }: ScreenProps<'CreateBusiness'>) {
   const { t, language } = useLocalization();
   const { deviceLocale } = useDependencies();
   const saveBusiness = useCommand(createBusiness);
+  const saveImportFile = useCommand(setPendingImportFile);
   const [openSheet, setOpenSheet] = useState<'currency' | 'language' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const form = useForm(businessInputSchema, {
@@ -30,12 +33,17 @@ export function CreateBusinessScreen() {
   const currencyField = form.getFieldProps('currencyCode');
   const vatRateField = form.getFieldProps('defaultVatRateBasisPoints');
 
+  async function submitBusiness() {
+    await saveImportFile(route.params?.importFile ?? null);
+    await form.submitForm(saveBusiness);
+  }
+
   return (
     <FormScreen
       title={t('settings.createBusinessTitle')}
       form={form}
       submitLabel={t('settings.createBusiness')}
-      onSubmit={() => form.submitForm(saveBusiness)}
+      onSubmit={submitBusiness}
     >
       <TextField
         label={t('settings.businessName')}

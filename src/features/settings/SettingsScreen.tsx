@@ -1,4 +1,4 @@
-import { useIsOwner } from '@/components/contexts';
+import { useBusiness, useIsOwner, useServiceContext } from '@/components/contexts';
 import { Screen } from '@/components/screen/Screen';
 import { useLocalization } from '@/i18n/useLocalization';
 import { ScrollContent } from '@/ui/ScrollContent';
@@ -8,11 +8,13 @@ import { CounterSection } from './CounterSection';
 import { DataSection } from './DataSection';
 import { PhoneSection } from './PhoneSection';
 import { ProSection } from './ProSection';
+import { StaffModeSection } from './StaffModeSection';
 import { StaffSection } from './StaffSection';
 
 export function SettingsScreen() {
   const { t } = useLocalization();
   const isOwner = useIsOwner();
+  const isOwnerDevice = useBusiness().ownerDeviceId === useServiceContext().deviceId;
   return (
     <Screen title={t('common.tabs.Settings')} headerKind="tab">
       <ScrollContent>
@@ -24,6 +26,7 @@ export function SettingsScreen() {
             <DataSection />
           </>
         )}
+        {!isOwner && isOwnerDevice && <StaffModeSection />}
         <StaffSection />
         <PhoneSection />
       </ScrollContent>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -37,6 +38,14 @@ export function StaffSection() {
           title={t('settings.devices')}
           onPress={() => navigation.navigate('Devices')}
         />
+        {isOwner && (
+          <NavigationRow
+            icon={KeyRound}
+            tone="purple"
+            title={t('settings.pin.title')}
+            onPress={() => navigation.navigate('OwnerPin')}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -1,3 +1,9 @@
 import type { FeatureScreens } from '@/components/navigation/Routes';
 
-export const transferScreens: FeatureScreens = { insideTabs: {}, aboveTabs: {} };
+import { DataTransferScreen } from './DataTransferScreen';
+import { ReceiveTransferScreen } from './ReceiveTransferScreen';
+
+export const transferScreens: FeatureScreens = {
+  insideTabs: {},
+  aboveTabs: { DataTransfer: DataTransferScreen, ReceiveTransfer: ReceiveTransferScreen },
+};

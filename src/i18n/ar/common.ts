@@ -115,6 +115,7 @@ export const common: Translation<typeof source, 'ar'> = {
     matrixCodeRejected: 'رموز QR غير مقبولة هنا',
     permissionDenied: 'إذن الكاميرا متوقف، لذا لا يمكن مسح الرموز.',
     cameraFailed: 'لم تعمل الكاميرا: {{cause}}',
+    keyboardScanner: 'إدخال قارئ الباركود',
   },
   openSettings: 'فتح الإعدادات',
   checkFields: 'راجع الحقول المحددة بالأحمر.',

@@ -104,6 +104,7 @@ export const common = {
     matrixCodeRejected: "QR codes aren't accepted here",
     permissionDenied: 'Camera access is off, so codes can’t be scanned.',
     cameraFailed: 'The camera did not start: {{cause}}',
+    keyboardScanner: 'Handheld scanner input',
   },
   openSettings: 'Open settings',
   checkFields: 'Check the fields marked in red.',

@@ -52,6 +52,30 @@ export const settings = {
   alerts: 'Alerts',
   about: {
     title: 'About',
+    version: 'Version {{version}}',
+    businessId: 'Business ID',
+    licenses: 'Open-source licences',
+    limits:
+      'The app sends your data nowhere. It is not a fiscal device, and its receipts are not tax invoices.',
+  },
+  pin: {
+    title: 'Owner PIN',
+    heading: 'Share this phone with staff',
+    description: 'In staff mode the phone sells as usual, but costs, reports and editing need your PIN.',
+    set: 'Set a PIN',
+    change: 'Change PIN',
+    remove: 'Remove PIN',
+    enter: 'Choose a 4-digit PIN',
+    repeat: 'Type the PIN again',
+    progress: '{{digitCount}} of {{length}} digits',
+    lock: 'Switch to staff mode',
+    unlock: 'Unlock as owner',
+    staffModeActive: 'This phone is in staff mode',
+    forgot: 'Forgot the PIN?',
+    recoveryCode: 'Recovery code',
+    recoveryCodeHint:
+      'Write this down and keep it away from the shop. If you forget the PIN, it unlocks the phone with all your data. It is shown only now.',
+    recoveryCodeSaved: 'I have written it down',
   },
   errors: {
     businessAlreadyExists: 'This phone already has a business.',
@@ -60,5 +84,9 @@ export const settings = {
     vatRateAlreadyExists: 'You already have this rate.',
     vatRateIsDefault: 'Make another rate the default first.',
     vatRateInUse: '{{productName}} still uses this rate.',
+    pinNotSet: 'Set an owner PIN first.',
+    pinMismatch: 'The two PINs were different. Choose it again.',
+    pinIncorrect: 'That is not the right code.',
+    pinLocked: 'Too many tries. Wait {{minuteCount}} min, or use the recovery code.',
   },
 };

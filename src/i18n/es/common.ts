@@ -109,6 +109,7 @@ export const common: Translation<typeof source, 'es'> = {
     matrixCodeRejected: 'Aquí no se aceptan códigos QR',
     permissionDenied: 'La cámara no tiene permiso y no se puede escanear.',
     cameraFailed: 'La cámara no se inició: {{cause}}',
+    keyboardScanner: 'Entrada del lector de mano',
   },
   openSettings: 'Abrir ajustes',
   checkFields: 'Revisa los campos marcados en rojo.',

@@ -56,6 +56,30 @@ export const settings: Translation<typeof source, 'es'> = {
   alerts: 'Avisos',
   about: {
     title: 'Acerca de',
+    version: 'Versión {{version}}',
+    businessId: 'ID del negocio',
+    licenses: 'Licencias de código abierto',
+    limits:
+      'La app no envía tus datos a ningún sitio. No es un dispositivo fiscal y sus tickets no son facturas.',
+  },
+  pin: {
+    title: 'PIN del propietario',
+    heading: 'Comparte este teléfono con el personal',
+    description: 'En modo personal se vende como siempre, pero costes, informes y cambios piden tu PIN.',
+    set: 'Crear un PIN',
+    change: 'Cambiar PIN',
+    remove: 'Quitar PIN',
+    enter: 'Elige un PIN de 4 dígitos',
+    repeat: 'Repite el PIN',
+    progress: '{{digitCount}} de {{length}} dígitos',
+    lock: 'Pasar a modo personal',
+    unlock: 'Entrar como propietario',
+    staffModeActive: 'Este teléfono está en modo personal',
+    forgot: '¿Olvidaste el PIN?',
+    recoveryCode: 'Código de recuperación',
+    recoveryCodeHint:
+      'Apúntalo y guárdalo fuera de la tienda. Si olvidas el PIN, desbloquea el teléfono con todos tus datos. Solo se muestra ahora.',
+    recoveryCodeSaved: 'Ya lo apunté',
   },
   errors: {
     businessAlreadyExists: 'Este teléfono ya tiene un negocio.',
@@ -64,5 +88,9 @@ export const settings: Translation<typeof source, 'es'> = {
     vatRateAlreadyExists: 'Ya tienes este tipo.',
     vatRateIsDefault: 'Primero elige otro tipo como predeterminado.',
     vatRateInUse: '{{productName}} todavía usa este tipo.',
+    pinNotSet: 'Primero crea un PIN.',
+    pinMismatch: 'Los dos PIN no coinciden. Elígelo de nuevo.',
+    pinIncorrect: 'Ese código no es correcto.',
+    pinLocked: 'Demasiados intentos. Espera {{minuteCount}} min o usa el código de recuperación.',
   },
 };

@@ -2,5 +2,28 @@ import type { alerts as source } from '../en/alerts';
 import type { Translation } from '../Translation';
 
 export const alerts: Translation<typeof source, 'tr'> = {
-  errors: {},
+  channelName: 'Stok uyarıları',
+  deliveryTime: 'Saat 09:00’da bildirim',
+  contents: 'Neler bildirilir',
+  expiryTitle: 'Son kullanma tarihleri',
+  expiryRule: 'Yedi gün önce ve son gün',
+  lowStockTitle: 'Azalan stok',
+  lowStockRule: 'Kritik stok seviyesine inen ürünler',
+  expiresToday: 'Son gün bugün: {{names}}',
+  expiresSoon: '7 gün içinde tarihi dolacak: {{names}}',
+  low: 'Azalan: {{names}}',
+  out: 'Tükenen: {{names}}',
+  nameSeparator: ',',
+  namesAndMore: '{{names}} ve {{unnamedCount}} ürün daha',
+  promptTitle: 'Hiçbir tarihi kaçırmayın',
+  promptMessage: 'Tarihi yaklaşan ve azalan ürünler 09:00’da bildirilsin.',
+  allow: 'Uyarıları aç',
+  notNow: 'Şimdi değil',
+  permissionDenied: 'Telefon ayarlarında bu uygulamanın bildirimleri kapalı.',
+  badgeHint: 'Stok sekmesi, bildirimler kapalıyken de ilgi bekleyen ürün sayısını gösterir.',
+  badge_one: '{{count}} ürün ilgi bekliyor',
+  badge_other: '{{count}} ürün ilgi bekliyor',
+  errors: {
+    alertSchedulingFailed: 'Stok uyarıları kurulamadı. Stok sekmesinden takip edin. ({{cause}})',
+  },
 };

@@ -107,6 +107,7 @@ export const common: Translation<typeof source, 'tr'> = {
     matrixCodeRejected: 'Burada QR kod kabul edilmiyor',
     permissionDenied: 'Kamera izni kapalı olduğu için kod okutulamıyor.',
     cameraFailed: 'Kamera açılmadı: {{cause}}',
+    keyboardScanner: 'El okuyucusu girişi',
   },
   openSettings: 'Ayarları aç',
   checkFields: 'Kırmızı işaretli alanları kontrol edin.',

@@ -55,6 +55,30 @@ export const settings: Translation<typeof source, 'tr'> = {
   alerts: 'Uyarılar',
   about: {
     title: 'Hakkında',
+    version: 'Sürüm {{version}}',
+    businessId: 'İşletme kimliği',
+    licenses: 'Açık kaynak lisansları',
+    limits:
+      'Uygulama verilerinizi hiçbir yere göndermez. Yazar kasa (ÖKC) değildir; fişlerinin mali değeri yoktur.',
+  },
+  pin: {
+    title: 'İşletme sahibi PIN’i',
+    heading: 'Bu telefonu personelle paylaşın',
+    description: 'Personel modunda satış sürer; maliyetler, raporlar ve düzenleme için PIN gerekir.',
+    set: 'PIN belirle',
+    change: 'PIN’i değiştir',
+    remove: 'PIN’i kaldır',
+    enter: '4 haneli bir PIN seçin',
+    repeat: 'PIN’i tekrar yazın',
+    progress: '{{length}} haneden {{digitCount}} tanesi',
+    lock: 'Personel moduna geç',
+    unlock: 'Sahip olarak aç',
+    staffModeActive: 'Bu telefon personel modunda',
+    forgot: 'PIN’i unuttunuz mu?',
+    recoveryCode: 'Kurtarma kodu',
+    recoveryCodeHint:
+      'Bunu yazın ve dükkânın dışında saklayın. PIN’i unutursanız telefonu bütün verilerinizle açar. Yalnızca şimdi gösterilir.',
+    recoveryCodeSaved: 'Yazdım',
   },
   errors: {
     businessAlreadyExists: 'Bu telefonda zaten bir işletme var.',
@@ -63,5 +87,9 @@ export const settings: Translation<typeof source, 'tr'> = {
     vatRateAlreadyExists: 'Bu oran zaten var.',
     vatRateIsDefault: 'Önce başka bir oranı varsayılan yapın.',
     vatRateInUse: '{{productName}} hâlâ bu oranı kullanıyor.',
+    pinNotSet: 'Önce bir PIN belirleyin.',
+    pinMismatch: 'İki PIN aynı değildi. Yeniden seçin.',
+    pinIncorrect: 'Kod yanlış.',
+    pinLocked: 'Çok fazla deneme. {{minuteCount}} dk bekleyin ya da kurtarma kodunu kullanın.',
   },
 };

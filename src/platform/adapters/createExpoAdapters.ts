@@ -5,6 +5,7 @@ import { expoCrypto } from './expoCrypto';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoFileSystem } from './expoFileSystem';
 import { expoHaptics } from './expoHaptics';
+import { expoNotifications } from './expoNotifications';
 import { expoPrinter } from './expoPrinter';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoSharing } from './expoSharing';
@@ -24,6 +25,7 @@ export function createExpoAdapters() {
     fileSystem: expoFileSystem,
     haptics: expoHaptics,
     links: nativeLinks,
+    notifications: expoNotifications,
     printer: expoPrinter,
     secureStorage: expoSecureStorage,
     sharing: expoSharing,

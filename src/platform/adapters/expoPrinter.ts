@@ -8,7 +8,8 @@ import type { Printer, PrintJob } from '../Printer';
 const RENDER_TIMEOUT_MS = 60_000;
 
 function toPrintOptions(job: PrintJob) {
-  return { html: job.html, width: job.pageWidthPoints, height: job.pageHeightPoints };
+  // Without textZoom, Android applies the system text size and pages overflow.
+  return { html: job.html, width: job.pageWidthPoints, height: job.pageHeightPoints, textZoom: 100 };
 }
 
 /** iOS rejects with this code when the user closes the dialog; Android resolves. */

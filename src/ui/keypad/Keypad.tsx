@@ -9,12 +9,19 @@ import { useTheme } from '../theme';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../tokens';
 import { useIsShortScreen } from '../useIsShortScreen';
 import { KEYPAD_ROWS, type KeypadKey } from './keypadText';
-import type { KeypadInput } from './useKeypadInput';
 
 const KEY_HEIGHT = 58;
 
+interface KeypadProps {
+  input: {
+    pressKey: (key: KeypadKey) => void;
+    /** Selects the decimal separator or 00 as the key left of 0. When omitted, there is no such key. */
+    hasFraction?: boolean;
+  };
+}
+
 /** Keeps its left-to-right order in every language. */
-export function Keypad({ input }: { input: Pick<KeypadInput, 'pressKey' | 'hasFraction'> }) {
+export function Keypad({ input }: KeypadProps) {
   const theme = useTheme();
   const { t, decimalSeparator } = useLocalization();
   const height = useIsShortScreen() ? TOUCH_TARGET_SIZE : KEY_HEIGHT;
@@ -24,6 +31,9 @@ export function Keypad({ input }: { input: Pick<KeypadInput, 'pressKey' | 'hasFr
   };
 
   function renderKey(layoutKey: KeypadKey) {
+    if (layoutKey === '.' && input.hasFraction === undefined) {
+      return <View key={layoutKey} style={styles.key} />;
+    }
     const key = layoutKey === '.' && !input.hasFraction ? '00' : layoutKey;
     return (
       <Pressable

@@ -1,0 +1,47 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { View } from 'react-native';
+
+import { useLocalization } from '@/i18n/useLocalization';
+import { shouldOfferAlerts } from '@/services/alerts/alertSettings';
+import { Button } from '@/ui/Button';
+import { IconTile } from '@/ui/IconTile';
+import { layoutStyles } from '@/ui/layoutStyles';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+
+import { useAlertPermission } from './useAlertPermission';
+import { useServiceQuery } from '../data/useServiceQuery';
+import { ScreenFooter } from '../screen/ScreenFooter';
+
+/** Explains alerts before the system asks, once the first expiry date or low-stock threshold exists. */
+export function AlertPermissionPrompt() {
+  const { t } = useLocalization();
+  const { data: isOfferDue } = useServiceQuery(shouldOfferAlerts);
+  const { permission, switchAlerts } = useAlertPermission();
+  if (!isOfferDue || permission !== 'requestable') return null;
+  return (
+    <ScreenFooter>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={BellRing} tone="yellow" />}
+          title={t('alerts.promptTitle')}
+          subtitle={t('alerts.promptMessage')}
+        />
+        <View style={layoutStyles.columns}>
+          <Button
+            variant="text"
+            label={t('alerts.notNow')}
+            onPress={() => switchAlerts(false)}
+            style={layoutStyles.fill}
+          />
+          <Button
+            variant="text"
+            label={t('alerts.allow')}
+            onPress={() => switchAlerts(true)}
+            style={layoutStyles.fill}
+          />
+        </View>
+      </RowGroup>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,152 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
+import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
+import { useWakeLock } from '@/components/useWakeLock';
+import { extractTypedBarcode } from '@/domain/barcode';
+import { useLocalization } from '@/i18n/useLocalization';
+import type { ProductSummary } from '@/services/catalog/productSummary';
+import { SearchField } from '@/ui/fields/SearchField';
+import { IconButton } from '@/ui/IconButton';
+import { layoutStyles } from '@/ui/layoutStyles';
+
+import { CartFooter } from './cart/CartFooter';
+import { CartPanel } from './cart/CartPanel';
+import { useCartState } from './cart/CartProvider';
+import { CompletedSaleBanner } from './cart/CompletedSaleBanner';
+import { CartScanner } from './scanning/CartScanner';
+import { UnsoldScanNotice } from './scanning/UnsoldScanNotice';
+import { SellSearchResults } from './SellSearchResults';
+import { SellSheets, type SellSheet } from './SellSheets';
+import { TileGrid } from './tiles/TileGrid';
+import { useCartEntry } from './useCartEntry';
+
+const TWO_COLUMN_WIDTH = 720;
+const CART_COLUMN_WIDTH = 380;
+
+/** The Sell screen during a shift. A phone shows the tiles or the cart; a tablet shows both. */
+export function Register() {
+  const { t } = useLocalization();
+  const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const [view, setView] = useState<'tiles' | 'cart' | 'camera'>('cart');
+  const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const [sheet, openSheet] = useState<SellSheet | null>(null);
+  const { unsoldScan, dismissUnsoldScan, addLine, addProduct, addCode } = useCartEntry(openSheet);
+  const hasLines = useCartState(({ cart }) => cart.lines.length > 0);
+  const completedSale = useCartState((state) => state.completedSale);
+  useWakeLock(hasLines);
+  useFocusEffect(dismissUnsoldScan);
+
+  const hasTwoColumns = width >= TWO_COLUMN_WIDTH;
+  const isCameraOpen = view === 'camera';
+  const isSearching = query.trim() !== '';
+  const isCartVisible = isCameraOpen || (view === 'cart' && hasLines);
+
+  function finishSearch() {
+    setQuery('');
+    if (isSearchFocused) Keyboard.dismiss();
+    if (!isCameraOpen) setView('cart');
+  }
+
+  function addTypedCode(code: string | null) {
+    if (code === null) return;
+    finishSearch();
+    void addCode(code);
+  }
+
+  const selectTile = useCallback(
+    (product: ProductSummary) => {
+      setView((currentView) => (currentView === 'cart' ? 'tiles' : currentView));
+      addProduct(product);
+    },
+    [addProduct],
+  );
+
+  function renderContent() {
+    if (isSearching)
+      return (
+        <SellSearchResults
+          query={query}
+          openSheet={openSheet}
+          addProduct={addProduct}
+          onFinish={finishSearch}
+        />
+      );
+    if (isCartVisible && !hasTwoColumns) return <CartPanel openSheet={openSheet} />;
+    return (
+      <TileGrid
+        width={hasTwoColumns ? width - CART_COLUMN_WIDTH : width}
+        onSelect={selectTile}
+        openSheet={openSheet}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.columns}>
+      <View style={layoutStyles.fill}>
+        <ScreenToolbar>
+          <SearchField
+            label={t('sell.search')}
+            value={query}
+            onChange={setQuery}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
+            onSubmitEditing={(event) => addTypedCode(extractTypedBarcode(event.nativeEvent.text))}
+            trailing={
+              <IconButton
+                variant="primary"
+                icon={isCameraOpen ? LayoutGrid : ScanBarcode}
+                label={t(isCameraOpen ? 'sell.showProducts' : 'common.scanner.scan')}
+                onPress={() => {
+                  finishSearch();
+                  setView(isCameraOpen ? 'tiles' : 'camera');
+                }}
+              />
+            }
+          />
+          {isCameraOpen && !isSearching && <CartScanner onScan={addCode} isPaused={sheet !== null} />}
+          {unsoldScan && !isSearching && (
+            <UnsoldScanNotice scan={unsoldScan} openSheet={openSheet} addCode={addCode} />
+          )}
+          {completedSale && !isSearching && (
+            <CompletedSaleBanner
+              sale={completedSale}
+              onShowReceipt={() => openSheet({ type: 'receipt', saleId: completedSale.saleId })}
+            />
+          )}
+        </ScreenToolbar>
+        {renderContent()}
+        {!hasTwoColumns && (
+          <CartFooter
+            openSheet={openSheet}
+            viewToggle={
+              isCameraOpen
+                ? undefined
+                : { isCartVisible, onPress: () => setView(isCartVisible ? 'tiles' : 'cart') }
+            }
+          />
+        )}
+      </View>
+      {hasTwoColumns && (
+        <View style={styles.cartColumn}>
+          <CartPanel openSheet={openSheet} />
+          <CartFooter openSheet={openSheet} />
+        </View>
+      )}
+      {isFocused && !isSearchFocused && !sheet && <KeyboardScannerInput onScan={addTypedCode} />}
+      {sheet && <SellSheets sheet={sheet} openSheet={openSheet} addLine={addLine} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  cartColumn: { width: CART_COLUMN_WIDTH },
+});

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { CartLine } from '@/domain/cart/Cart';
+import { calculateLineDiscount, calculateLineSubtotal } from '@/domain/cart/priceCart';
+import { useLocalization } from '@/i18n/useLocalization';
+import { Badge } from '@/ui/Badge';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { formatLineName } from './formatLineName';
+import { QuantityStepper } from './QuantityStepper';
+import { StockWarning } from './StockWarning';
+import type { OpenSellSheet } from '../SellSheets';
+
+const MINIMUM_NAME_WIDTH = 76;
+
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  openSheet,
+}: {
+  line: CartLine;
+  openSheet: OpenSellSheet;
+}) {
+  const { t, formatMoney, formatUnitPrice } = useLocalization();
+  const { fontScale } = useWindowDimensions();
+  const name = formatLineName(line, t);
+  const discountAmount = calculateLineDiscount(line);
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={t('sell.editLine', { name })}
+        onPress={() => openSheet({ type: 'lineMenu', line })}
+        style={[styles.description, { flexBasis: MINIMUM_NAME_WIDTH * fontScale }]}
+      >
+        <Text weight={500} numberOfLines={2}>
+          {name}
+        </Text>
+        <View style={styles.details}>
+          <Text variant="secondary">{formatUnitPrice(line.unitPrice, line.unit)}</Text>
+          {discountAmount > 0 && <Badge tone="green" label={formatMoney(-discountAmount)} />}
+          {line.productId !== null && <StockWarning productId={line.productId} />}
+        </View>
+      </Touchable>
+      <View style={styles.figures}>
+        <QuantityStepper line={line} onEdit={() => openSheet({ type: 'quantity', line })} />
+        <Text weight={600} align="end" style={styles.total}>
+          {formatMoney(calculateLineSubtotal(line))}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, paddingVertical: 8 },
+  description: { flexGrow: 1, minHeight: 48, justifyContent: 'center' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  figures: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    marginStart: 'auto',
+  },
+  total: { minWidth: 56 },
+});

@@ -1,0 +1,60 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Percent from 'lucide-react-native/icons/percent';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+
+import { priceCart } from '@/domain/cart/priceCart';
+import { useLocalization } from '@/i18n/useLocalization';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+import { ScrollContent } from '@/ui/ScrollContent';
+import { SectionTitle } from '@/ui/SectionTitle';
+import { StatusMessage } from '@/ui/StatusMessage';
+import { useTheme } from '@/ui/theme';
+
+import { CartLineRow } from './CartLineRow';
+import { useCartState, useCartStore } from './CartProvider';
+import { useSwitchCart } from './useSwitchCart';
+import type { OpenSellSheet } from '../SellSheets';
+
+export function CartPanel({ openSheet }: { openSheet: OpenSellSheet }) {
+  const theme = useTheme();
+  const { t, formatMoney } = useLocalization();
+  const store = useCartStore();
+  const cart = useCartState((state) => state.cart);
+  const switchCart = useSwitchCart();
+  const editDiscount = () => openSheet({ type: 'cartDiscount' });
+
+  if (cart.lines.length === 0) {
+    return (
+      <ScrollContent>
+        <StatusMessage icon={ShoppingBasket} title={t('sell.emptyCart')} message={t('sell.emptyCartHint')} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent>
+      <SectionTitle title={t('common.itemCount', { count: cart.lines.length })}>
+        <Chip icon={Percent} label={t('sell.discount')} onPress={editDiscount} />
+        <Chip icon={Pause} label={t('sell.hold')} onPress={() => switchCart()} />
+      </SectionTitle>
+      <RowGroup>
+        {cart.lines.map((line) => (
+          <CartLineRow key={line.id} line={line} openSheet={openSheet} />
+        ))}
+        {cart.discount && (
+          <ListRow
+            title={t('sell.cartDiscount')}
+            value={formatMoney(-priceCart(cart).cartDiscount)}
+            valueColor={theme.primary}
+            onPress={editDiscount}
+          />
+        )}
+      </RowGroup>
+      {cart.lines.length > 1 && (
+        <Button variant="text" label={t('sell.clearCart')} onPress={() => store.removeLines(cart.lines)} />
+      )}
+    </ScrollContent>
+  );
+}

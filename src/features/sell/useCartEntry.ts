@@ -1,0 +1,71 @@
+import { use, useCallback, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useDependencies, useServiceContext } from '@/components/contexts';
+import type { NewCartLine } from '@/domain/cart/Cart';
+import { createCartLine } from '@/domain/cart/createCartLine';
+import { priceCart } from '@/domain/cart/priceCart';
+import { calculateLineAmount } from '@/domain/salePricing';
+import { useLocalization } from '@/i18n/useLocalization';
+import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
+import type { ProductSummary } from '@/services/catalog/productSummary';
+import { ErrorReporterContext } from '@/ui/useAsyncAction';
+
+import { useCartStore } from './cart/CartProvider';
+import { formatLineName } from './cart/formatLineName';
+import type { OpenSellSheet } from './SellSheets';
+
+/** A scanned code that added nothing to the cart. */
+export interface UnsoldScan {
+  code: string;
+  archivedProduct?: ProductSummary;
+}
+
+/** Turns a tile, a search result or a scanned code into a cart line, asking for a missing price or weight. */
+export function useCartEntry(openSheet: OpenSellSheet) {
+  const { t } = useLocalization();
+  const { haptics } = useDependencies();
+  const context = useServiceContext();
+  const store = useCartStore();
+  const reportError = use(ErrorReporterContext);
+  const [unsoldScan, setUnsoldScan] = useState<UnsoldScan | null>(null);
+
+  /** A line with quantity 0 has not been weighed yet. */
+  const addLine = useCallback(
+    (line: NewCartLine) => {
+      if (line.quantity === 0) return openSheet({ type: 'quantity', line });
+      setUnsoldScan(null);
+      store.addLine(line).catch(reportError);
+      const { total } = priceCart(store.getState().cart);
+      AccessibilityInfo.announceForAccessibility(
+        t('sell.lineAddedWithTotal', { name: formatLineName(line, t), total }),
+      );
+    },
+    [openSheet, reportError, store, t],
+  );
+
+  const addProduct = useCallback(
+    (product: ProductSummary, scannedLine?: NewCartLine) => {
+      const line = scannedLine ?? createCartLine(product, product.unit === 'piece' ? {} : { quantity: 0 });
+      const hasScannedPrice = scannedLine !== undefined && calculateLineAmount(scannedLine) > 0;
+      if (product.isOpenPrice && !hasScannedPrice) openSheet({ type: 'price', line });
+      else addLine(line);
+    },
+    [addLine, openSheet],
+  );
+
+  async function addCode(code: string) {
+    const result = await resolveSaleCode(context, { code });
+    if (result && !result.product.isArchived) return addProduct(result.product, result.line);
+    haptics.playFeedback('error');
+    setUnsoldScan({ code, archivedProduct: result?.product });
+  }
+
+  return {
+    unsoldScan,
+    dismissUnsoldScan: useCallback(() => setUnsoldScan(null), []),
+    addLine,
+    addProduct,
+    addCode: (code: string) => addCode(code).catch(reportError),
+  };
+}

@@ -1,0 +1,78 @@
+import { createCartLine, measureByAmount } from '@/domain/cart/createCartLine';
+import type { NewCartLine } from '@/domain/cart/Cart';
+import { getCurrencyExponent } from '@/domain/currency';
+import { QUANTITY_EXPONENT } from '@/domain/quantity';
+import { getScaleLabelValue, parseScaleLabel, type ScaleLabel } from '@/domain/scaleLabel';
+
+import { getBusiness } from '../business/getBusiness';
+import { listScaleLabelLayouts } from '../business/scaleLabelLayouts';
+import { findProductByBarcode, type BarcodeMatch } from '../catalog/findProductByBarcode';
+import { selectProductSummaries, type ProductSummary } from '../catalog/productSummary';
+import type { ServiceContext } from '../ServiceContext';
+
+interface ResolvedSaleCode {
+  product: ProductSummary;
+  /** Set when the code itself determines the quantity or the price: a pack or a scale label. */
+  line?: NewCartLine;
+}
+
+function resolveBarcodeMatch({ product, packSize, packPrice }: BarcodeMatch): ResolvedSaleCode {
+  if (packSize === 1 && packPrice === null) return { product };
+  return {
+    product,
+    line: createCartLine(product, {
+      unit: 'piece',
+      packSize,
+      unitPrice: packPrice ?? product.salePrice * packSize,
+    }),
+  };
+}
+
+/** The item code is a product's barcode or SKU: as printed, with the label's prefix, or without leading zeros. */
+async function findScaleProduct(context: ServiceContext, { layout, itemCode }: ScaleLabel) {
+  for (const code of [layout.prefix + itemCode, itemCode, String(Number(itemCode))]) {
+    const barcodeMatch = await findProductByBarcode(context, { code });
+    const skuQuery = selectProductSummaries(context.database)
+      .where('product.sku', '=', code)
+      .orderBy('product.isArchived');
+    const product = barcodeMatch?.product ?? (await skuQuery.executeTakeFirst());
+    if (product) return product;
+  }
+  return null;
+}
+
+async function resolveScaleLabel(
+  context: ServiceContext,
+  label: ScaleLabel,
+): Promise<ResolvedSaleCode | null> {
+  const product = await findScaleProduct(context, label);
+  if (!product) return null;
+  if (Number(label.valueDigits) === 0) return { product };
+  if (label.layout.valueKind === 'weight') {
+    return {
+      product,
+      line: createCartLine(product, { quantity: getScaleLabelValue(label, QUANTITY_EXPONENT) }),
+    };
+  }
+
+  const { currencyCode } = await getBusiness(context);
+  const amount = getScaleLabelValue(label, getCurrencyExponent(currencyCode));
+  return {
+    product,
+    line: createCartLine(
+      product,
+      product.unit === 'piece' ? { unitPrice: amount } : measureByAmount(amount, product.salePrice),
+    ),
+  };
+}
+
+/** Returns null for an unknown code. An exact barcode match wins over a scale label layout. */
+export async function resolveSaleCode(
+  context: ServiceContext,
+  input: { code: string },
+): Promise<ResolvedSaleCode | null> {
+  const barcodeMatch = await findProductByBarcode(context, input);
+  if (barcodeMatch) return resolveBarcodeMatch(barcodeMatch);
+  const label = parseScaleLabel(input.code, await listScaleLabelLayouts(context));
+  return label && resolveScaleLabel(context, label);
+}
