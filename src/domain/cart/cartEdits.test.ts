@@ -1,0 +1,37 @@
+import { addCartLine, createEmptyCart, removeCartLines } from './cartEdits';
+import { createCartLine } from './createCartLine';
+import { priceCart } from './priceCart';
+
+function buildCart(...lineOverrides) {
+  const product = { id: 'product', name: 'Cola', unit: 'piece', salePrice: 100, vatRateBasisPoints: 0 };
+  return lineOverrides.reduce(
+    (cart, overrides, index) =>
+      addCartLine(cart, { ...createCartLine(product, overrides), id: `line${index}` }),
+    createEmptyCart('cart'),
+  );
+}
+
+test('merges equal countable lines', () => {
+  expect(buildCart({}, {}).lines).toMatchObject([{ quantity: 2000 }]);
+});
+
+test.each([{ packSize: 24 }, { unitPrice: 90 }])('keeps a line with %o separate', (overrides) => {
+  expect(buildCart({}, overrides).lines).toHaveLength(2);
+});
+
+test('keeps each weighing separate', () => {
+  expect(buildCart({ unit: 'kg' }, { unit: 'kg' }).lines).toHaveLength(2);
+});
+
+test('drops the cart discount with the last line', () => {
+  const cart = { ...buildCart({}), discount: { kind: 'percent', value: 1000 } };
+
+  expect(removeCartLines(cart, ['line0']).discount).toBeNull();
+});
+
+test('limits a discount to a subtotal that has shrunk below it', () => {
+  expect(priceCart({ ...buildCart({}), discount: { kind: 'money', value: 500 } })).toMatchObject({
+    cartDiscount: 100,
+    total: 0,
+  });
+});
