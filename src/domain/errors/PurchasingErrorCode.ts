@@ -1,2 +1,1 @@
-export type PurchasingErrorCode =
-  'supplierRequired' | 'supplierArchived' | 'countedProductUntracked' | 'productOutsideCount';
+export type PurchasingErrorCode = 'supplierRequired' | 'countedProductUntracked' | 'productOutsideCount';

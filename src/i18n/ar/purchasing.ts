@@ -193,7 +193,6 @@ export const purchasing: Translation<typeof source, 'ar'> = {
   },
   errors: {
     supplierRequired: 'اختر مورّدًا للشراء على الحساب.',
-    supplierArchived: 'تم حذف {{supplierName}}. اختر مورّدًا آخر.',
     countedProductUntracked: 'لا يمكن جرد {{productName}} لأن مخزونه غير متتبَّع.',
     productOutsideCount: '{{productName}} ليس ضمن الفئة التي تجردها.',
   },

@@ -161,7 +161,6 @@ export const purchasing = {
   },
   errors: {
     supplierRequired: 'Choose a supplier to buy on account.',
-    supplierArchived: '{{supplierName}} was deleted. Choose another supplier.',
     countedProductUntracked: '{{productName}} has no stock to count, because its stock is not tracked.',
     productOutsideCount: '{{productName}} is not in the category you are counting.',
   },

@@ -172,7 +172,6 @@ export const purchasing: Translation<typeof source, 'es'> = {
   },
   errors: {
     supplierRequired: 'Elige un proveedor para comprar a crédito.',
-    supplierArchived: '{{supplierName}} se eliminó. Elige otro proveedor.',
     countedProductUntracked: '{{productName}} no lleva control de existencias y no se puede contar.',
     productOutsideCount: '{{productName}} no está en la categoría que estás contando.',
   },

@@ -163,7 +163,6 @@ export const purchasing: Translation<typeof source, 'tr'> = {
   },
   errors: {
     supplierRequired: 'Vadeli alım için toptancı seçin.',
-    supplierArchived: '{{supplierName}} silinmiş. Başka bir toptancı seçin.',
     countedProductUntracked: '{{productName}} için stok takibi kapalı, sayılamaz.',
     productOutsideCount: '{{productName}} saydığınız kategoride değil.',
   },

@@ -2,12 +2,10 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { DocumentRows } from '@/database/schema/documentTables';
 import { DELIVERY_ACCOUNTS, priceDeliveryLine } from '@/domain/deliveryPricing';
-import { DomainError } from '@/domain/errors/DomainError';
 import { signedAmountSchema } from '@/domain/inputSchemas';
 import { creditAccount, debitAccount } from '@/domain/ledger';
 import { parseInput } from '@/domain/parseInput';
 
-import { getParty } from '../parties/getParty';
 import type { ServiceContext } from '../ServiceContext';
 import type { DeliveryFields } from './deliveryInputSchema';
 import { findOpenShift, requireOpenShift } from '../shifts/currentShift';
@@ -48,12 +46,6 @@ export async function loadPricedLines(
   return { stock, lines };
 }
 
-/** A draft can outlive its supplier, whose balance no list would show. */
-async function requireActiveSupplier(context: ServiceContext, supplierId: string) {
-  const { name, isArchived } = await getParty(context, { partyType: 'supplier', partyId: supplierId });
-  if (isArchived) throw new DomainError('supplierArchived', { field: 'supplierId', supplierName: name });
-}
-
 export async function appendDeliveryDocument(
   transaction: TransactionContext,
   { id, type, supplierId, method, note, lines, movements }: DeliveryDocument,
@@ -65,7 +57,6 @@ export async function appendDeliveryDocument(
   const valueDelta = sumBy(movements, (movement) => movement.valueDelta);
   const delivery = { supplierId, method, netTotal, vatTotal };
   const shift = await (method === 'cash' ? requireOpenShift(transaction) : findOpenShift(transaction));
-  if (supplierId !== null) await requireActiveSupplier(transaction, supplierId);
 
   const header = await appendDocument(transaction, {
     id,

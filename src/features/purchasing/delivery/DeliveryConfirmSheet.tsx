@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { useCommand } from '@/components/data/useCommand';
 import { TextSheet } from '@/components/form/TextSheet';
+import { ShiftRequiredNotice } from '@/components/party/ShiftRequiredNotice';
+import { useIsShiftClosed } from '@/components/party/useIsShiftClosed';
 import { SupplierField } from '@/components/supplier/SupplierField';
 import { DELIVERY_METHODS } from '@/domain/deliveryPricing';
 import { noteSchema } from '@/domain/inputSchemas';
@@ -29,6 +31,7 @@ export function DeliveryConfirmSheet({ documentType, draft, onConfirm, onClose }
   const { draftId } = draft;
   const { t } = useLocalization();
   const updateDraft = useCommand(updateDeliveryDraft);
+  const isShiftClosed = useIsShiftClosed();
   const [isEditingNote, setIsEditingNote] = useState(false);
   const isReturn = documentType === 'supplierReturn';
   const total = draft.netTotal + draft.vatTotal;
@@ -51,6 +54,7 @@ export function DeliveryConfirmSheet({ documentType, draft, onConfirm, onClose }
             value={draft.method}
             onChange={(method) => updateDraft({ draftId, method })}
           />
+          {draft.method === 'cash' && isShiftClosed && <ShiftRequiredNotice />}
           <SupplierField
             value={draft.supplierId}
             onChange={(supplierId) => updateDraft({ draftId, supplierId })}
