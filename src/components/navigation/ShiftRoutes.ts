@@ -1,5 +1,6 @@
 export type ShiftRoutes = {
   Shift: undefined;
   ShiftHistory: undefined;
-  ShiftSummary: { shiftId: string };
+  /** isJustClosed adds the steps that follow a close: the backup, or a sync on a staff phone. */
+  ShiftSummary: { shiftId: string; isJustClosed?: boolean };
 };

@@ -1,3 +1,11 @@
 import type { FeatureScreens } from '@/components/navigation/Routes';
 
-export const salesScreens: FeatureScreens = { insideTabs: {}, aboveTabs: {} };
+import { ReceiptSettingsScreen } from './ReceiptSettingsScreen';
+import { RefundScreen } from './RefundScreen';
+import { SaleDetailScreen } from './SaleDetailScreen';
+import { SalesHistoryScreen } from './SalesHistoryScreen';
+
+export const salesScreens: FeatureScreens = {
+  insideTabs: { SalesHistory: SalesHistoryScreen, SaleDetail: SaleDetailScreen },
+  aboveTabs: { Refund: RefundScreen, ReceiptSettings: ReceiptSettingsScreen },
+};

@@ -13,9 +13,13 @@ export interface AmountRow {
   amount: Money;
 }
 
-export function formatReceiptTitle(receiptNumber: string, { t, direction }: Localization): string {
-  return t('sales.receiptTitle', {
-    receiptNumber: direction === 'rtl' ? isolateLeftToRight(receiptNumber) : receiptNumber,
+export function formatReceiptNumber(receiptNumber: string, { direction }: Localization): string {
+  return direction === 'rtl' ? isolateLeftToRight(receiptNumber) : receiptNumber;
+}
+
+export function formatReceiptTitle(receiptNumber: string, localization: Localization): string {
+  return localization.t('sales.receiptTitle', {
+    receiptNumber: formatReceiptNumber(receiptNumber, localization),
   });
 }
 

@@ -15,11 +15,14 @@ import { getRole } from '../session/role';
 export type SaleListRow = InferResult<ReturnType<typeof selectListRows>>[number];
 type SaleCursor = SaleSortKey & { businessDate: CalendarDate };
 
-interface ListSalesInput {
+export interface SalesFilter {
   /** A receipt number, a customer's name or phone, or a product's name, SKU or barcode. */
   query?: string;
   /** Ignored with a query, which searches every day. */
-  businessDate?: CalendarDate | null;
+  businessDate?: CalendarDate;
+}
+
+interface ListSalesInput extends SalesFilter {
   cursor?: SaleCursor | null;
 }
 

@@ -12,10 +12,12 @@ import { runInTransaction } from '../writePath/runInTransaction';
 
 const commonEntries = { amount: positiveAmountSchema, note: v.optional(noteSchema, '') };
 
-const cashMovementInputSchema = v.variant('type', [
+export const cashMovementInputSchema = v.variant('type', [
   v.object({ type: v.literal('cashIn'), reason: v.picklist(CASH_IN_REASONS), ...commonEntries }),
   v.object({ type: v.literal('cashOut'), reason: v.picklist(CASH_OUT_REASONS), ...commonEntries }),
 ]);
+
+export type CashMovementType = v.InferInput<typeof cashMovementInputSchema>['type'];
 
 export function recordCashMovement(
   context: ServiceContext,

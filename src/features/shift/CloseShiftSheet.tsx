@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { useCommand } from '@/components/data/useCommand';
+import { HeadlineAmount } from '@/components/HeadlineAmount';
+import { MAXIMUM_NOTE_LENGTH } from '@/domain/inputSchemas';
+import type { Money } from '@/domain/money';
+import { useLocalization } from '@/i18n/useLocalization';
+import { closeShift } from '@/services/shifts/closeShift';
+import { Badge } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/fields/TextField';
+import { RowGroup } from '@/ui/RowGroup';
+import { Sheet } from '@/ui/sheets/Sheet';
+import { ValueRow } from '@/ui/ValueRow';
+
+import { describeDifference } from './shiftStatusBadges';
+
+interface CloseShiftSheetProps {
+  expectedCash: Money;
+  countedCash: Money;
+  onShiftClosed: () => void;
+  onRecount: () => void;
+  onClose: () => void;
+}
+
+/** Shows the difference before the close, because a closed shift cannot be corrected. */
+export function CloseShiftSheet({
+  expectedCash,
+  countedCash,
+  onShiftClosed,
+  onRecount,
+  onClose,
+}: CloseShiftSheetProps) {
+  const { t, formatMoney, formatSignedMoney } = useLocalization();
+  const saveClose = useCommand(closeShift);
+  const [note, setNote] = useState('');
+  const difference = countedCash - expectedCash;
+
+  async function submitCount() {
+    await saveClose({ countedCash, note });
+    onClose();
+    onShiftClosed();
+  }
+
+  return (
+    <Sheet
+      title={t('shift.close')}
+      onClose={onClose}
+      hasUnsavedChanges={note !== ''}
+      footer={
+        <>
+          <Button label={t('shift.close')} onPress={submitCount} />
+          <Button label={t('shift.recount')} variant="text" onPress={onRecount} />
+        </>
+      }
+    >
+      <HeadlineAmount label={t('shift.countedCash')} amount={countedCash}>
+        <Badge {...describeDifference(difference, t)} />
+      </HeadlineAmount>
+      <RowGroup>
+        <ValueRow label={t('shift.expectedCash')} value={formatMoney(expectedCash)} />
+        <ValueRow label={t('shift.difference')} value={formatSignedMoney(difference)} isTotal />
+      </RowGroup>
+      <TextField
+        label={t('common.note')}
+        placeholder={t('common.optional')}
+        maxLength={MAXIMUM_NOTE_LENGTH}
+        returnKeyType="done"
+        value={note}
+        onChange={setNote}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
+import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { HeadlineAmount } from '@/components/HeadlineAmount';
+import { useLocalization } from '@/i18n/useLocalization';
+import type { ShiftSummary } from '@/services/shifts/getShiftSummary';
+import type { CashMovementType } from '@/services/shifts/recordCashMovement';
+import { Button } from '@/ui/Button';
+import { layoutStyles } from '@/ui/layoutStyles';
+import { ScrollContent } from '@/ui/ScrollContent';
+
+import { CashBreakdown } from './CashBreakdown';
+import { CashMovementSheet } from './CashMovementSheet';
+import { SalesBreakdown } from './SalesBreakdown';
+import { OpenSinceBadge } from './OpenSinceBadge';
+
+const MOVEMENT_BUTTONS = [
+  { type: 'cashIn', icon: BanknoteArrowDown },
+  { type: 'cashOut', icon: BanknoteArrowUp },
+] as const;
+
+export function OpenShiftContent({ summary }: { summary: ShiftSummary }) {
+  const { t } = useLocalization();
+  const [movementType, setMovementType] = useState<CashMovementType | null>(null);
+  return (
+    <ScrollContent>
+      <HeadlineAmount label={t('shift.expectedInDrawer')} amount={summary.expectedCash}>
+        <OpenSinceBadge openedAt={summary.openedAt} />
+      </HeadlineAmount>
+      <View style={layoutStyles.columns}>
+        {MOVEMENT_BUTTONS.map(({ type, icon }) => (
+          <Button
+            key={type}
+            icon={icon}
+            label={t(`shift.${type}`)}
+            variant="secondary"
+            style={layoutStyles.fill}
+            onPress={() => setMovementType(type)}
+          />
+        ))}
+      </View>
+      <CashBreakdown summary={summary} />
+      <SalesBreakdown summary={summary} />
+      {movementType && (
+        <CashMovementSheet
+          type={movementType}
+          expectedCash={summary.expectedCash}
+          onClose={() => setMovementType(null)}
+        />
+      )}
+    </ScrollContent>
+  );
+}

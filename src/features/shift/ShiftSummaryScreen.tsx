@@ -1,0 +1,52 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+
+import { QueryView } from '@/components/data/QueryView';
+import { useServiceQuery } from '@/components/data/useServiceQuery';
+import type { ScreenProps } from '@/components/navigation/Routes';
+import { useShareShiftSummary } from '@/components/reports/useShareShiftSummary';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenFooter } from '@/components/screen/ScreenFooter';
+import { useLocalization } from '@/i18n/useLocalization';
+import { getShiftSummary } from '@/services/shifts/getShiftSummary';
+import { Button } from '@/ui/Button';
+import { layoutStyles } from '@/ui/layoutStyles';
+
+import { ShiftCloseNotices } from './ShiftCloseNotices';
+import { ShiftSummaryContent } from './ShiftSummaryContent';
+
+export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSummary'>) {
+  const { shiftId, isJustClosed } = route.params;
+  const { t } = useLocalization();
+  const summaryQuery = useServiceQuery(getShiftSummary, { shiftId });
+  const shareShiftSummary = useShareShiftSummary();
+  return (
+    <Screen title={t('shift.summary')}>
+      <QueryView query={summaryQuery}>
+        {(summary) => (
+          <>
+            <ShiftSummaryContent summary={summary} notices={isJustClosed && <ShiftCloseNotices />} />
+            <ScreenFooter>
+              <View style={layoutStyles.columns}>
+                <Button
+                  icon={FileText}
+                  label={t('shift.exportPdf')}
+                  variant={isJustClosed ? 'secondary' : 'primary'}
+                  style={layoutStyles.fill}
+                  onPress={() => shareShiftSummary(shiftId)}
+                />
+                {isJustClosed && (
+                  <Button
+                    label={t('common.done')}
+                    style={layoutStyles.fill}
+                    onPress={() => navigation.goBack()}
+                  />
+                )}
+              </View>
+            </ScreenFooter>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
