@@ -1,6 +1,6 @@
 export type ShiftRoutes = {
   Shift: undefined;
   ShiftHistory: undefined;
-  /** isJustClosed adds the steps that follow a close: the backup, or a sync on a staff phone. */
+  /** isJustClosed adds a Done button and, on a staff phone, the offer to sync. */
   ShiftSummary: { shiftId: string; isJustClosed?: boolean };
 };

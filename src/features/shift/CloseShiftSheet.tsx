@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useShiftCloseBackup } from '@/components/backup/useShiftCloseBackup';
 import { useCommand } from '@/components/data/useCommand';
 import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/inputSchemas';
@@ -33,11 +34,13 @@ export function CloseShiftSheet({
 }: CloseShiftSheetProps) {
   const { t, formatMoney, formatSignedMoney } = useLocalization();
   const saveClose = useCommand(closeShift);
+  const startBackup = useShiftCloseBackup();
   const [note, setNote] = useState('');
   const difference = countedCash - expectedCash;
 
   async function submitCount() {
     await saveClose({ countedCash, note });
+    startBackup();
     onClose();
     onShiftClosed();
   }

@@ -18,10 +18,10 @@ import { useShiftDeviceName } from './useShiftDeviceName';
 interface ShiftSummaryContentProps {
   summary: ShiftSummary;
   /** Shown below the headline amount. */
-  notices: ReactNode;
+  notice: ReactNode;
 }
 
-export function ShiftSummaryContent({ summary, notices }: ShiftSummaryContentProps) {
+export function ShiftSummaryContent({ summary, notice }: ShiftSummaryContentProps) {
   const { t, formatMoney, formatSignedMoney, formatDateTime } = useLocalization();
   const getDeviceName = useShiftDeviceName();
   const deviceName = getDeviceName(summary);
@@ -34,7 +34,7 @@ export function ShiftSummaryContent({ summary, notices }: ShiftSummaryContentPro
       >
         <Badge {...describeShiftStatus(summary, t)} />
       </HeadlineAmount>
-      {notices}
+      {notice}
       <CashBreakdown summary={summary}>
         <ValueRow label={t('shift.expectedCash')} value={formatMoney(expectedCash)} isTotal />
         {difference !== null && (

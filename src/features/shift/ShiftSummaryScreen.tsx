@@ -12,8 +12,8 @@ import { getShiftSummary } from '@/services/shifts/getShiftSummary';
 import { Button } from '@/ui/Button';
 import { layoutStyles } from '@/ui/layoutStyles';
 
-import { ShiftCloseNotices } from './ShiftCloseNotices';
 import { ShiftSummaryContent } from './ShiftSummaryContent';
+import { SyncPrompt } from './SyncPrompt';
 
 export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSummary'>) {
   const { shiftId, isJustClosed } = route.params;
@@ -25,7 +25,7 @@ export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSumm
       <QueryView query={summaryQuery}>
         {(summary) => (
           <>
-            <ShiftSummaryContent summary={summary} notices={isJustClosed && <ShiftCloseNotices />} />
+            <ShiftSummaryContent summary={summary} notice={isJustClosed && <SyncPrompt />} />
             <ScreenFooter>
               <View style={layoutStyles.columns}>
                 <Button

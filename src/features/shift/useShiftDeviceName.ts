@@ -1,6 +1,6 @@
 import { useIsOwner } from '@/components/contexts';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
-import { formatDeviceName } from '@/components/device/formatDeviceName';
+import { formatDeviceName } from '@/services/sync/formatDeviceName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { hasSeveralDrawers, type ShiftHeader } from '@/services/shifts/shiftHeader';
 

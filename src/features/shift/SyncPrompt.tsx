@@ -4,7 +4,8 @@ import { useBusiness, useServiceContext } from '@/components/contexts';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Notice } from '@/ui/Notice';
 
-export function ShiftCloseNotices() {
+/** Renders nothing on the owner's phone, also while it is in staff mode. */
+export function SyncPrompt() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const isOwnerDevice = useBusiness().ownerDeviceId === useServiceContext().deviceId;
