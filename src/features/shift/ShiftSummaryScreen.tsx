@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { layoutStyles } from '@/ui/layoutStyles';
 
 import { ShiftSummaryContent } from './ShiftSummaryContent';
-import { SyncPrompt } from './SyncPrompt';
+import { ShiftClosedNotice } from './ShiftClosedNotice';
 
 export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSummary'>) {
   const { shiftId, isJustClosed } = route.params;
@@ -25,7 +25,7 @@ export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSumm
       <QueryView query={summaryQuery}>
         {(summary) => (
           <>
-            <ShiftSummaryContent summary={summary} notice={isJustClosed && <SyncPrompt />} />
+            <ShiftSummaryContent summary={summary} notice={isJustClosed && <ShiftClosedNotice />} />
             <ScreenFooter>
               <View style={layoutStyles.columns}>
                 <Button

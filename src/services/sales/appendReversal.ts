@@ -12,7 +12,6 @@ import { restockLines } from './restockLines';
 import { requireOpenShift } from '../shifts/currentShift';
 import { appendDocument, type DraftRow } from '../writePath/appendDocument';
 import type { TransactionContext } from '../writePath/runInTransaction';
-import { updateEntity } from '../writePath/writeEntities';
 
 /** Quantities and amounts are positive here, and are stored negated. */
 interface Reversal {
@@ -26,15 +25,10 @@ interface Reversal {
   note?: string;
 }
 
-async function prepareCreditTransactions(
-  transaction: TransactionContext,
-  { payments, customerId }: Reversal,
-): Promise<DraftRow<'partyTransaction'>[]> {
+function buildCreditTransactions({ payments, customerId }: Reversal): DraftRow<'partyTransaction'>[] {
   const amount = sumBy(payments, (payment) => (payment.method === 'credit' ? -payment.amount : 0));
   if (amount === 0) return [];
   if (customerId === null) throw new DomainError('customerRequired');
-  // No list shows an archived customer, so the new balance would be hidden.
-  await updateEntity(transaction, 'customer', customerId, { isArchived: 0 });
   return [{ partyType: 'customer', partyId: customerId, amount, method: null, reversedDocumentId: null }];
 }
 
@@ -90,7 +84,7 @@ export async function appendReversal(
       })),
       salePayment: payments.map(({ method, amount }) => ({ method, amount: -amount, tendered: null })),
       stockMovement: stockReturn.movements,
-      partyTransaction: await prepareCreditTransactions(transaction, reversal),
+      partyTransaction: buildCreditTransactions(reversal),
     },
     posting: [
       debitAccount(type === 'void' ? 'sales' : 'salesReturns', total - vatTotal),

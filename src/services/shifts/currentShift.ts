@@ -4,6 +4,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { Money } from '@/domain/money';
 
 import type { ServiceContext } from '../ServiceContext';
+import { CURRENT_SHIFT_ID } from './currentShiftId';
 
 export interface OpenShift {
   id: string;
@@ -17,10 +18,13 @@ export async function findOpenShift({ database, deviceId }: ServiceContext): Pro
     .selectFrom('shiftStatus')
     .innerJoin('shiftOpen', 'shiftOpen.documentId', 'shiftStatus.shiftId')
     .innerJoin('document', 'document.id', 'shiftStatus.shiftId')
-    .innerJoin('device', 'device.drawerId', 'shiftOpen.drawerId')
     .select(['document.id', 'document.occurredAt as openedAt', 'shiftOpen.openingFloat'])
+    .where(
+      'shiftStatus.shiftId',
+      '=',
+      sql<string>`(select ${CURRENT_SHIFT_ID} from device where id = ${deviceId})`,
+    )
     .where('shiftStatus.closeCount', '=', 0)
-    .where('device.id', '=', deviceId)
     .executeTakeFirst();
   return shift ?? null;
 }

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { sql } from 'kysely';
 
 import type { DerivedRows } from '@/database/schema/DerivedRows';
 import { DOCUMENT_TYPES, type DocumentType } from '@/domain/documentType';
@@ -56,12 +57,13 @@ function listCashMovements({ database }: ServiceContext, shiftId: string) {
     .execute();
 }
 
+/** A void is always in the shift of its sale, so the difference counts the sales that stand. */
 async function countSales({ database }: ServiceContext, shiftId: string): Promise<number> {
   const { saleCount } = await database
     .selectFrom('document')
-    .select(({ fn }) => fn.countAll<number>().as('saleCount'))
+    .select(sql<number>`coalesce(sum(iif(type = 'sale', 1, -1)), 0)`.as('saleCount'))
     .where('shiftId', '=', shiftId)
-    .where('type', '=', 'sale')
+    .where('type', 'in', ['sale', 'void'])
     .executeTakeFirstOrThrow();
   return saleCount;
 }

@@ -5,9 +5,10 @@ import type { Money } from '@/domain/money';
 
 import type { ServiceContext } from '../ServiceContext';
 import { getDrawer } from './currentShift';
+import { CURRENT_SHIFT_ID } from './currentShiftId';
 import { getRole } from '../session/role';
 
-/** `notCounted` is an open shift whose phone was removed, so that no phone can close it. */
+/** `notCounted` is an open shift whose phone was removed or replaced, so that no phone can close it. */
 type ShiftStatus = 'open' | 'closed' | 'notCounted';
 
 /** closedAt, closingNote, countedCash and difference are null until the shift is closed. */
@@ -38,7 +39,7 @@ export function selectShiftHeaders(database: Database) {
       sql<Money | null>`countedCash - expectedCash`.as('difference'),
       sql<ShiftStatus>`case
         when closing.id is not null then 'closed'
-        when shiftOpen.drawerId in (select drawerId from device where isArchived = 0) then 'open'
+        when shiftOpen.documentId in (select ${CURRENT_SHIFT_ID} from device where isArchived = 0) then 'open'
         else 'notCounted'
       end`.as('status'),
     ]);

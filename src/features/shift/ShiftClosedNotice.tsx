@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { useBusiness, useServiceContext } from '@/components/contexts';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Notice } from '@/ui/Notice';
 
-/** Renders nothing on the owner's phone, also while it is in staff mode. */
-export function SyncPrompt() {
+/** Prompts for a copy of the closed shift off this phone: a sync, or an overdue backup on the owner's phone. */
+export function ShiftClosedNotice() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const isOwnerDevice = useBusiness().ownerDeviceId === useServiceContext().deviceId;
-  if (isOwnerDevice) return null;
+  if (isOwnerDevice) return <BackupReminder />;
   return (
     <Notice
       tone="blue"
