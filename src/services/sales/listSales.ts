@@ -58,6 +58,11 @@ function selectLatestIds(database: Database, { businessDate, cursor }: ListSales
     .limit(PAGE_SIZE);
 }
 
+/** A single letter is treated as no query: it matches most of a catalog, which is the slowest search. */
+function normalizeQuery(query = ''): string {
+  return query.trim().replace(/^\p{L}$/u, '');
+}
+
 /**
  * Returns a page of sales and refunds, newest first; a search returns only sales. A void appears as the
  * status of its sale. dayTotal is null for the staff role and in a search.
@@ -67,7 +72,7 @@ export async function listSales(
   input: ListSalesInput,
 ): Promise<Page<SaleListRow, SaleCursor>> {
   const { database } = context;
-  const query = input.query?.trim();
+  const query = normalizeQuery(input.query);
   const ids = query
     ? bindList(await searchSaleIds(database, query, input.cursor ?? undefined))
     : selectLatestIds(database, input);
