@@ -61,11 +61,10 @@ function renderStyleSheet(paperWidthMm: PaperWidthMm): string {
     ${fontRules.join('\n')}`;
 }
 
+/** `<bdi>` keeps the order of a phone number or a Latin name, such as "7 Up", on an Arabic receipt. */
 function renderRow({ style, label, value }: ReceiptRow): string {
-  // A centered row is often the shop's own text, such as a phone number, and has its own direction.
-  const directionAttribute = style === 'centered' ? ' dir="auto"' : '';
   const valueHtml = value === undefined ? '' : `<span class="value">${escape(value)}</span>`;
-  return `<div class="${style}"${directionAttribute}><span class="label">${escape(label)}</span>${valueHtml}</div>`;
+  return `<div class="${style}"><span class="label"><bdi>${escape(label)}</bdi></span>${valueHtml}</div>`;
 }
 
 /** Returns receipt as one page of roll paper. Android accepts only whole points as the page size. */
