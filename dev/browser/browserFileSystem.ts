@@ -18,6 +18,13 @@ export const browserFileSystem: FileSystem = {
     const response = await fetch(uri);
     return new Uint8Array(await response.arrayBuffer());
   },
+  async openFile(uri) {
+    const bytes = await browserFileSystem.readFile(uri);
+    return {
+      byteCount: bytes.length,
+      readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+    };
+  },
   deleteFile: async (uri) => URL.revokeObjectURL(uri.replace(/#.*/, '')),
   async getFreeByteCount() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();

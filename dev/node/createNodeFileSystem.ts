@@ -1,4 +1,4 @@
-import { copyFile, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
+import { copyFile, open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ExternalStorage, FileSystem } from '@/platform/FileSystem';
@@ -12,6 +12,16 @@ function createNodeExternalStorage(pickedDirectory: string): ExternalStorage {
       return names.map((name) => ({ uri: path.join(directoryUri, name), name }));
     },
   };
+}
+
+async function readRange(filePath: string, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = await open(filePath);
+  try {
+    const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await handle.close();
+  }
 }
 
 /** Uses file paths as URIs. The directory picker returns externalDirectory; without it, there is none. */
@@ -29,6 +39,10 @@ export function createNodeFileSystem(cacheDirectory: string, externalDirectory?:
       }
     },
     readFile: async (uri) => new Uint8Array(await readFile(uri)),
+    openFile: async (uri) => ({
+      byteCount: (await stat(uri)).size,
+      readRange: (offset, byteCount) => readRange(uri, offset, byteCount),
+    }),
     deleteFile: (uri) => rm(uri),
     async getFreeByteCount() {
       const { bavail, bsize } = await statfs(cacheDirectory);

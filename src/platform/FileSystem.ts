@@ -3,6 +3,12 @@ export interface DirectoryEntry {
   name: string;
 }
 
+export interface ReadableFile {
+  byteCount: number;
+  /** Returns fewer than byteCount bytes only at the end of the file. */
+  readRange: (offset: number, byteCount: number) => Promise<Uint8Array>;
+}
+
 /** Directories outside the app, whose files survive an uninstall. */
 export interface ExternalStorage {
   /** Returns null when the user cancels. */
@@ -22,6 +28,8 @@ export interface FileSystem {
     chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
   ) => Promise<string>;
   readFile: (uri: string) => Promise<Uint8Array<ArrayBuffer>>;
+  /** For files too large for readFile. The result holds no resource and needs no closing. */
+  openFile: (uri: string) => Promise<ReadableFile>;
   deleteFile: (uri: string) => Promise<void>;
   getFreeByteCount: () => Promise<number>;
   /** Null on iOS, where a picked directory stays writable only until the app exits. */

@@ -7,7 +7,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import {
   BYTES_PER_MEGABYTE,
   MAXIMUM_INFLATED_MEGABYTES,
-  MAXIMUM_TABLE_FILE_BYTE_COUNT,
+  MAXIMUM_ENTRY_BYTE_COUNT,
   MAXIMUM_TIMESTAMP,
 } from './archiveLimits';
 import { ARCHIVE_TABLES } from './archiveTables';
@@ -48,7 +48,7 @@ function requireSizesWithinLimits({ tables }: Manifest) {
   const files = Object.values(tables).flatMap((table) => table.files);
   const isTotalTooLarge =
     sumBy(files, (file) => file.byteCount) > MAXIMUM_INFLATED_MEGABYTES * BYTES_PER_MEGABYTE;
-  if (isTotalTooLarge || files.some((file) => file.byteCount > MAXIMUM_TABLE_FILE_BYTE_COUNT)) {
+  if (isTotalTooLarge || files.some((file) => file.byteCount > MAXIMUM_ENTRY_BYTE_COUNT)) {
     throw createInflationError();
   }
 }

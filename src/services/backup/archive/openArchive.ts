@@ -1,59 +1,56 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import JSZip from 'jszip';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { PickedFile } from '@/platform/DocumentPicker';
+import type { ReadableFile } from '@/platform/FileSystem';
 
-import {
-  BYTES_PER_MEGABYTE,
-  MAXIMUM_ARCHIVE_MEGABYTES,
-  MAXIMUM_MANIFEST_BYTE_COUNT,
-  MAXIMUM_TABLE_FILE_BYTE_COUNT,
-} from './archiveLimits';
+import { BYTES_PER_MEGABYTE, MAXIMUM_ARCHIVE_MEGABYTES, MAXIMUM_ENTRY_BYTE_COUNT } from './archiveLimits';
 import { inflateEntry } from './inflateEntry';
 import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type TableFile } from './manifest';
 import { rethrowAs } from './rethrowAs';
 import type { LongTaskOptions } from '../../longTask';
+import { loadZipEntry, readZipDirectory } from '../../zip/zipDirectory';
 import type { BackupDependencies } from '../BackupDependencies';
 
-const ZIP_SIGNATURE = [0x50, 0x4b];
+const ZIP_SIGNATURE = 'PK';
 
 export interface Archive {
   manifest: Manifest;
-  /** Returns the content of tableFile once it matches its hash. */
+  /** Returns the content of tableFile once it matches its size and hash. */
   readTableFile: (tableFile: TableFile, options: LongTaskOptions) => Promise<Uint8Array>;
 }
 
-async function readManifest(zip: JSZip): Promise<Manifest> {
-  const entry = zip.file(MANIFEST_FILE_NAME);
-  if (!entry) throw new DomainError('backupUnrecognized');
-  const content = await inflateEntry(entry, MAXIMUM_MANIFEST_BYTE_COUNT, {}).catch(
-    rethrowAs('backupDamaged'),
-  );
-  return parseManifest(new TextDecoder().decode(content));
+function readEntry(file: ReadableFile, directoryRecord: Uint8Array, options: LongTaskOptions) {
+  return loadZipEntry(file, directoryRecord, MAXIMUM_ENTRY_BYTE_COUNT)
+    .then((entry) => inflateEntry(entry, MAXIMUM_ENTRY_BYTE_COUNT, options))
+    .catch(rethrowAs('backupDamaged'));
 }
 
 export async function openArchive(
   { fileSystem, crypto }: BackupDependencies,
-  file: PickedFile,
+  pickedFile: PickedFile,
 ): Promise<Archive> {
-  if (file.byteCount > MAXIMUM_ARCHIVE_MEGABYTES * BYTES_PER_MEGABYTE) {
+  if (pickedFile.byteCount > MAXIMUM_ARCHIVE_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new DomainError('backupTooLarge', { limitMegabytes: MAXIMUM_ARCHIVE_MEGABYTES });
   }
-  const bytes = await fileSystem.readFile(file.uri);
-  if (ZIP_SIGNATURE.some((byte, index) => bytes[index] !== byte)) throw new DomainError('backupUnrecognized');
-  const zip = await JSZip.loadAsync(bytes).catch(rethrowAs('backupDamaged'));
+  const file = await fileSystem.openFile(pickedFile.uri);
+  const signature = new TextDecoder().decode(await file.readRange(0, ZIP_SIGNATURE.length));
+  if (signature !== ZIP_SIGNATURE) throw new DomainError('backupUnrecognized');
 
-  async function readTableFile({ name, sha256 }: TableFile, options: LongTaskOptions) {
-    const entry = zip.file(name);
-    if (!entry) throw new DomainError('backupDamaged', { fileName: name });
-    const content = await inflateEntry(entry, MAXIMUM_TABLE_FILE_BYTE_COUNT, options).catch(
-      rethrowAs('backupDamaged'),
-    );
-    if (bytesToHex(await crypto.computeSha256(content)) !== sha256)
+  const directoryRecords = await readZipDirectory(file).catch(rethrowAs('backupDamaged'));
+  const manifestRecord = directoryRecords.get(MANIFEST_FILE_NAME);
+  if (!manifestRecord) throw new DomainError('backupUnrecognized');
+  const manifest = parseManifest(new TextDecoder().decode(await readEntry(file, manifestRecord, {})));
+
+  async function readTableFile({ name, byteCount, sha256 }: TableFile, options: LongTaskOptions) {
+    const directoryRecord = directoryRecords.get(name);
+    if (!directoryRecord) throw new DomainError('backupDamaged', { fileName: name });
+    const content = await readEntry(file, directoryRecord, options);
+    if (content.length !== byteCount || bytesToHex(await crypto.computeSha256(content)) !== sha256) {
       throw new DomainError('backupDamaged', { fileName: name });
+    }
     return content;
   }
 
-  return { manifest: await readManifest(zip), readTableFile };
+  return { manifest, readTableFile };
 }

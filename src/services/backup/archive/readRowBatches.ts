@@ -6,7 +6,7 @@ import { getColumnNames } from '@/database/writeRows';
 import type { ArchiveTable } from './archiveTables';
 import { encodeColumn } from './rowNumbers';
 
-const ROWS_PER_BATCH = 4000;
+const ROWS_PER_BATCH = 2000;
 
 async function getKeyColumns(database: Database, table: ArchiveTable): Promise<string[]> {
   const { rows } = await database.executeQuery<{ name: string }>(

@@ -6,18 +6,17 @@ import { readRowBatches } from './readRowBatches';
 import { joinRowBatches } from './tableFileContent';
 import { reportProgress, type LongTaskOptions } from '../../longTask';
 
-/** Yields the content of each file of table. A file takes no further batch once it has splitByteCount bytes. */
+/** Yields the content of each file of table. An empty table has one file. */
 export async function* readTableFiles(
   database: Database,
   table: ArchiveTable,
   options: LongTaskOptions,
-  splitByteCount = TABLE_FILE_SPLIT_BYTE_COUNT,
 ): AsyncGenerator<{ content: Uint8Array<ArrayBuffer>; rowCount: number }> {
   const batches: Uint8Array[] = [];
   let byteCount = 0;
   let rowCount = 0;
   for await (const batch of readRowBatches(database, table)) {
-    if (byteCount >= splitByteCount) {
+    if (byteCount >= TABLE_FILE_SPLIT_BYTE_COUNT) {
       yield { content: joinRowBatches(batches.splice(0)), rowCount };
       byteCount = 0;
       rowCount = 0;
