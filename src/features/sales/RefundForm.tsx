@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCommand } from '@/components/data/useCommand';
+import { NoteField } from '@/components/form/NoteField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ShiftRequiredNotice } from '@/components/shift/ShiftRequiredNotice';
-import { MAXIMUM_NOTE_LENGTH } from '@/domain/inputSchemas';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { SaleDetail } from '@/services/sales/getSaleDetail';
 import { refundSale } from '@/services/sales/refundSale';
 import { Chip } from '@/ui/Chip';
-import { TextField } from '@/ui/fields/TextField';
 import { RowGroup } from '@/ui/RowGroup';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -69,12 +68,7 @@ export function RefundForm({ sale }: { sale: SaleDetail }) {
         canChangeCustomer={sale.customerId === null}
         onChange={(value) => form.updateValues((draft) => void Object.assign(draft, value))}
       />
-      <TextField
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        maxLength={MAXIMUM_NOTE_LENGTH}
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </FormScreen>
   );
 }

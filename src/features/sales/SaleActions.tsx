@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -12,26 +11,14 @@ import type { SaleDetail } from '@/services/sales/getSaleDetail';
 import { Button } from '@/ui/Button';
 import { layoutStyles } from '@/ui/layoutStyles';
 
-import { VoidSaleSheet } from './VoidSaleSheet';
-
 export function SaleActions({ sale }: { sale: SaleDetail }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'receipt' | 'void' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isReceiptOpen, setIsReceiptOpen] = useState(false);
   return (
     <ScreenFooter>
-      {sale.refundableLines.length > 0 && (
-        <View style={layoutStyles.columns}>
-          {sale.canVoid && (
-            <Button
-              icon={Ban}
-              label={t('sales.void.action')}
-              variant="danger"
-              style={layoutStyles.fill}
-              onPress={() => setOpenSheet('void')}
-            />
-          )}
+      <View style={layoutStyles.columns}>
+        {sale.refundableLines.length > 0 && (
           <Button
             icon={Undo2}
             label={t('sales.refund.action')}
@@ -39,11 +26,15 @@ export function SaleActions({ sale }: { sale: SaleDetail }) {
             style={layoutStyles.fill}
             onPress={() => navigation.navigate('Refund', { saleId: sale.id })}
           />
-        </View>
-      )}
-      <Button icon={ReceiptText} label={t('sales.receipt')} onPress={() => setOpenSheet('receipt')} />
-      {openSheet === 'receipt' && <ReceiptSheet saleId={sale.id} onClose={closeSheet} />}
-      {openSheet === 'void' && <VoidSaleSheet sale={sale} onClose={closeSheet} />}
+        )}
+        <Button
+          icon={ReceiptText}
+          label={t('sales.receipt')}
+          style={layoutStyles.fill}
+          onPress={() => setIsReceiptOpen(true)}
+        />
+      </View>
+      {isReceiptOpen && <ReceiptSheet saleId={sale.id} onClose={() => setIsReceiptOpen(false)} />}
     </ScreenFooter>
   );
 }

@@ -14,6 +14,7 @@ import { ReversalBadge } from './ReversalBadge';
 import { SaleActions } from './SaleActions';
 import { SaleAmounts } from './SaleAmounts';
 import { SaleLinks } from './SaleLinks';
+import { VoidSaleButton } from './VoidSaleButton';
 
 function formatTitle({ type, receiptNumber }: SaleDetail, localization: Localization): string {
   return type === 'sale'
@@ -39,6 +40,7 @@ export function SaleDetailScreen({ route }: ScreenProps<'SaleDetail'>) {
               {sale.note !== '' && <Notice tone="neutral" message={sale.note} />}
               <SaleLinks sale={sale} />
               <SaleAmounts sale={sale} />
+              {sale.canVoid && <VoidSaleButton sale={sale} />}
             </ScrollContent>
             <SaleActions sale={sale} />
           </>

@@ -51,7 +51,7 @@ test('filters the history by product name', async () => {
 test('voids a sale after confirmation', async () => {
   await openSaleDetail(await createPhoneWithSale());
 
-  await pressButton('Void');
+  await pressButton('Void this sale');
   await pressButton('Void sale');
 
   expect(await screen.findByText('Voided')).toBeOnTheScreen();

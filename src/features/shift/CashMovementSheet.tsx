@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useCommand } from '@/components/data/useCommand';
+import { NoteField } from '@/components/form/NoteField';
 import { CASH_IN_REASONS, CASH_OUT_REASONS, type CashMovementReason } from '@/domain/cashMovement';
-import { MAXIMUM_NOTE_LENGTH } from '@/domain/inputSchemas';
 import type { Money } from '@/domain/money';
 import { parseInput } from '@/domain/parseInput';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -11,7 +11,6 @@ import {
   recordCashMovement,
   type CashMovementType,
 } from '@/services/shifts/recordCashMovement';
-import { TextField } from '@/ui/fields/TextField';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
@@ -54,14 +53,7 @@ export function CashMovementSheet({ type, expectedCash, onClose }: CashMovementS
         value={reason}
         onChange={setReason}
       />
-      <TextField
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        maxLength={MAXIMUM_NOTE_LENGTH}
-        returnKeyType="done"
-        value={note}
-        onChange={setNote}
-      />
+      <NoteField value={note} onChange={setNote} />
     </KeypadSheet>
   );
 }

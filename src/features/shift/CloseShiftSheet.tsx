@@ -1,15 +1,12 @@
-import { useState } from 'react';
-
 import { useShiftCloseBackup } from '@/components/backup/useShiftCloseBackup';
 import { useCommand } from '@/components/data/useCommand';
+import { NoteField } from '@/components/form/NoteField';
 import { HeadlineAmount } from '@/components/HeadlineAmount';
-import { MAXIMUM_NOTE_LENGTH } from '@/domain/inputSchemas';
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
 import { closeShift } from '@/services/shifts/closeShift';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { TextField } from '@/ui/fields/TextField';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/sheets/Sheet';
 import { ValueRow } from '@/ui/ValueRow';
@@ -19,6 +16,8 @@ import { describeDifference } from './shiftStatusBadges';
 interface CloseShiftSheetProps {
   expectedCash: Money;
   countedCash: Money;
+  note: string;
+  onNoteChange: (note: string) => void;
   onShiftClosed: () => void;
   onRecount: () => void;
   onClose: () => void;
@@ -28,6 +27,8 @@ interface CloseShiftSheetProps {
 export function CloseShiftSheet({
   expectedCash,
   countedCash,
+  note,
+  onNoteChange,
   onShiftClosed,
   onRecount,
   onClose,
@@ -35,7 +36,6 @@ export function CloseShiftSheet({
   const { t, formatMoney, formatSignedMoney } = useLocalization();
   const saveClose = useCommand(closeShift);
   const startBackup = useShiftCloseBackup();
-  const [note, setNote] = useState('');
   const difference = countedCash - expectedCash;
 
   async function submitCount() {
@@ -64,14 +64,7 @@ export function CloseShiftSheet({
         <ValueRow label={t('shift.expectedCash')} value={formatMoney(expectedCash)} />
         <ValueRow label={t('shift.difference')} value={formatSignedMoney(difference)} isTotal />
       </RowGroup>
-      <TextField
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        maxLength={MAXIMUM_NOTE_LENGTH}
-        returnKeyType="done"
-        value={note}
-        onChange={setNote}
-      />
+      <NoteField value={note} onChange={onNoteChange} />
     </Sheet>
   );
 }

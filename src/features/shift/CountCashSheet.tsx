@@ -18,6 +18,7 @@ export function CountCashSheet({ expectedCash, onShiftClosed, onClose }: CountCa
   const { t } = useLocalization();
   const input = useKeypadInput('money');
   const [countedCash, setCountedCash] = useState<Money | null>(null);
+  const [note, setNote] = useState('');
 
   function restartCount() {
     input.setValue(countedCash);
@@ -29,6 +30,8 @@ export function CountCashSheet({ expectedCash, onShiftClosed, onClose }: CountCa
       <CloseShiftSheet
         expectedCash={expectedCash}
         countedCash={countedCash}
+        note={note}
+        onNoteChange={setNote}
         onShiftClosed={onShiftClosed}
         onRecount={restartCount}
         onClose={onClose}
@@ -41,6 +44,7 @@ export function CountCashSheet({ expectedCash, onShiftClosed, onClose }: CountCa
       input={input}
       caption={t('shift.countHint')}
       submitLabel={t('common.continue')}
+      hasUnsavedChanges={note !== ''}
       onSubmit={setCountedCash}
       onClose={onClose}
     />

@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { useCurrentDate } from '@/components/contexts';
@@ -8,7 +7,8 @@ import { Badge } from '@/ui/Badge';
 /** Turns into a warning when the shift was left open overnight. */
 export function OpenSinceBadge({ openedAt }: { openedAt: number }) {
   const { t, formatTime, formatShortDate } = useLocalization();
-  const isFromToday = isSameDay(openedAt, parseISO(useCurrentDate()));
+  const currentDate = useCurrentDate();
+  const isFromToday = openedAt >= parseISO(currentDate).getTime();
   const start = isFromToday ? formatTime(openedAt) : formatShortDate(openedAt);
   return <Badge tone={isFromToday ? 'green' : 'yellow'} label={t('shift.openSince', { start })} />;
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
 
@@ -17,11 +18,12 @@ import { ShiftClosedNotice } from './ShiftClosedNotice';
 
 export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSummary'>) {
   const { shiftId, isJustClosed } = route.params;
-  const { t } = useLocalization();
+  const { t, formatShortDate } = useLocalization();
   const summaryQuery = useServiceQuery(getShiftSummary, { shiftId });
   const shareShiftSummary = useShareShiftSummary();
+  const dateText = summaryQuery.data && formatShortDate(summaryQuery.data.openedAt);
   return (
-    <Screen title={t('shift.summary')}>
+    <Screen title={compact([t('shift.summary'), dateText]).join(' · ')}>
       <QueryView query={summaryQuery}>
         {(summary) => (
           <>

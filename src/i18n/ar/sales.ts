@@ -44,11 +44,12 @@ export const sales: Translation<typeof source, 'ar'> = {
     credit: 'يُخصم من دين العميل',
   },
   void: {
-    action: 'إلغاء البيع',
+    action: 'إلغاء هذا البيع',
     title: 'إلغاء هذا البيع؟',
     message: 'يُلغى البيع كاملًا وتعود أصنافه إلى المخزون. لا يمكن التراجع عن ذلك.',
     confirm: 'إلغاء البيع',
     cancel: 'إبقاء البيع',
+    done: 'أُلغي البيع',
   },
   refund: {
     action: 'إرجاع',

@@ -41,11 +41,12 @@ export const sales = {
     credit: 'Taken off the customer’s debt',
   },
   void: {
-    action: 'Void',
+    action: 'Void this sale',
     title: 'Void this sale?',
     message: 'The whole sale is cancelled and its goods go back into stock. This can’t be undone.',
     confirm: 'Void sale',
     cancel: 'Keep sale',
+    done: 'Sale voided',
   },
   refund: {
     action: 'Refund',

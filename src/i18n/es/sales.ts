@@ -44,11 +44,12 @@ export const sales: Translation<typeof source, 'es'> = {
     credit: 'Se resta de la deuda del cliente',
   },
   void: {
-    action: 'Anular',
+    action: 'Anular esta venta',
     title: '¿Anular esta venta?',
     message: 'Se anula toda la venta y los productos vuelven al inventario. No se puede deshacer.',
     confirm: 'Anular venta',
     cancel: 'Conservar venta',
+    done: 'Venta anulada',
   },
   refund: {
     action: 'Devolver',

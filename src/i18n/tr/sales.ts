@@ -44,11 +44,12 @@ export const sales: Translation<typeof source, 'tr'> = {
     credit: 'Müşterinin borcundan düşülür',
   },
   void: {
-    action: 'İptal et',
+    action: 'Bu satışı iptal et',
     title: 'Satış iptal edilsin mi?',
     message: 'Satışın tamamı iptal edilir ve ürünler stoğa döner. Bu işlem geri alınamaz.',
     confirm: 'Satışı iptal et',
     cancel: 'Vazgeç',
+    done: 'Satış iptal edildi',
   },
   refund: {
     action: 'İade',

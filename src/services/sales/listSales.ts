@@ -27,7 +27,7 @@ interface ListSalesInput extends SalesFilter {
 }
 
 const DAY_TOTAL = sql<Money | null>`(
-  select sum(grossAmount) from salesDayTotal where businessDate = document.businessDate
+  select sum(amount) from paymentDayTotal where businessDate = document.businessDate
 )`;
 
 function selectListRows(database: Database, { includesDayTotal }: { includesDayTotal: boolean }) {
