@@ -1,6 +1,9 @@
 import { scaleAmount, type Money } from './money';
 import { BASIS_POINTS_PER_UNIT, calculateIncludedVat } from './vat';
 
+/** One decimal place of a percentage. */
+const MARGIN_STEP_BASIS_POINTS = 10;
+
 export interface ProductPrices {
   /** Includes VAT. */
   salePrice: Money;
@@ -14,5 +17,8 @@ export function calculateMargin({ salePrice, costPrice, vatRateBasisPoints }: Pr
   const netPrice = salePrice - calculateIncludedVat(salePrice, vatRateBasisPoints);
   if (netPrice === 0 || costPrice === 0) return null;
   const profit = netPrice - costPrice;
-  return { profit, marginBasisPoints: scaleAmount(profit, BASIS_POINTS_PER_UNIT, netPrice) };
+  const marginBasisPoints =
+    scaleAmount(profit, BASIS_POINTS_PER_UNIT, netPrice * MARGIN_STEP_BASIS_POINTS) *
+    MARGIN_STEP_BASIS_POINTS;
+  return { profit, marginBasisPoints };
 }

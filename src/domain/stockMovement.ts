@@ -16,6 +16,7 @@ export const STOCK_MOVEMENT_REASONS = [
   'supplierReturn',
   'damage',
   'expired',
+  'writeOff',
   'correction',
   'revaluation',
   'expiryEdit',

@@ -22,6 +22,8 @@ export const scenarios: Scenario[] = [
     shop: 'demo',
     async run(app, captureScreen) {
       await app.openTab('Stock');
+      await captureScreen('alert-prompt');
+      await app.pressButton(app.t('alerts.notNow'));
       await captureScreen('all');
       await app.typeText(app.t('stock.search'), 'Quinoa');
       await captureScreen('no-results');
@@ -50,6 +52,7 @@ export const scenarios: Scenario[] = [
     shop: 'demo',
     async run(app, captureScreen) {
       await app.openTab('Stock');
+      await app.pressButton(app.t('alerts.notNow'));
       await app.typeText(app.t('stock.search'), MILK_BARCODE);
       await app.pressButton(app.selectName(MILK));
       await captureScreen('detail');
@@ -117,6 +120,8 @@ export const scenarios: Scenario[] = [
       await scrollToControl(app, 'heading', app.t('stock.form.moreOptions'));
       await captureScreen('options');
       await app.pressButton(app.t('common.save'));
+      await app.pressButton(app.t('alerts.notNow'));
+      await app.page.getByRole('alert').waitFor({ state: 'hidden' });
       await captureScreen('long-name-row');
       await app.pressButton(app.selectName(LONG_NAME));
       await captureScreen('long-name-detail');

@@ -18,19 +18,22 @@ export function IconGrid({ tint, value, onChange }: IconGridProps) {
   return (
     <View role="radiogroup" aria-label={t('stock.fields.icon')} style={styles.grid}>
       {CATALOG_ICON_NAMES.map((icon) => (
-        <OptionTile
-          key={icon}
-          label={t(`stock.icons.${icon}`)}
-          isSelected={icon === value}
-          onPress={() => onChange(icon === value ? null : icon)}
-        >
-          <ProductIcon product={{ name: '', icon, tint }} />
-        </OptionTile>
+        <View key={icon} style={styles.cell}>
+          <OptionTile
+            label={t(`stock.icons.${icon}`)}
+            isSelected={icon === value}
+            onPress={() => onChange(icon === value ? null : icon)}
+          >
+            <ProductIcon product={{ name: '', icon, tint }} size={40} />
+          </OptionTile>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  // Six or seven columns, either of which fills the last row.
+  cell: { flexGrow: 1, flexBasis: '14%', minWidth: 48 },
 });

@@ -22,7 +22,7 @@ export function archiveProduct(context: ServiceContext, input: ProductIdInput): 
     const { productId } = parseInput(productIdInputSchema, input);
     await requireOwnerRole(transaction);
     const { quantity } = await getProductSummary(transaction, { productId });
-    if (quantity > 0) await recordStockLoss(transaction, { productId, quantity, reason: 'damage' });
+    if (quantity > 0) await recordStockLoss(transaction, { productId, quantity, reason: 'writeOff' });
     if (quantity < 0) {
       await appendStockCount(transaction, {
         lines: [{ productId, countedQuantity: 0 }],

@@ -28,7 +28,8 @@ export function selectProductSummaries(database: Database) {
       sql<CatalogIconName | null>`coalesce(product.icon, category.icon)`.as('icon'),
       sql<Quantity>`coalesce(stockLevel.quantity, 0)`.as('quantity'),
       sql<CalendarDate | null>`(
-        select min(expiryDate) from expiryBatch where productId = product.id and quantity > 0
+        select min(expiryDate) from expiryBatch
+        where productId = product.id and quantity > 0 and stockLevel.quantity > 0
       )`.as('nearestExpiryDate'),
     ]);
 }

@@ -14,7 +14,7 @@ import { runInTransaction } from '../writePath/runInTransaction';
 const stockLossInputSchema = v.object({
   productId: idSchema,
   quantity: positiveQuantitySchema,
-  reason: v.optional(v.picklist(['damage', 'expired']), 'damage'),
+  reason: v.optional(v.picklist(['damage', 'expired', 'writeOff']), 'damage'),
   /** The batch to take quantity from. Null consumes the earliest dates. */
   expiryDate: v.nullish(calendarDateSchema, null),
   note: v.optional(noteSchema, ''),

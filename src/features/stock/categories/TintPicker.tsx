@@ -29,7 +29,7 @@ export function TintPicker({ value, onChange }: { value: Tint; onChange: (tint: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2 },
-  swatch: { padding: 12, borderRadius: RADIUS.small },
+  row: { flexDirection: 'row', gap: 3 },
+  swatch: { padding: 10, borderRadius: RADIUS.small },
   dot: { width: 20, height: 20, borderRadius: RADIUS.full },
 });

@@ -9,6 +9,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PackageX from 'lucide-react-native/icons/package-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Trash from 'lucide-react-native/icons/trash';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
@@ -31,6 +32,7 @@ const APPEARANCES: Record<StockMovementReason, { icon: LucideIcon; tone: Tone }>
   supplierReturn: { icon: Truck, tone: 'yellow' },
   damage: { icon: PackageX, tone: 'red' },
   expired: { icon: CalendarClock, tone: 'red' },
+  writeOff: { icon: Trash, tone: 'red' },
   correction: { icon: ClipboardCheck, tone: 'purple' },
   revaluation: { icon: Coins, tone: 'neutral' },
   expiryEdit: { icon: CalendarClock, tone: 'neutral' },

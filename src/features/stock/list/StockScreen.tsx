@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 
+import { AlertPermissionPrompt } from '@/components/alerts/AlertPermissionPrompt';
 import { useIsOwner } from '@/components/contexts';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import type { ScreenProps } from '@/components/navigation/Routes';
@@ -78,6 +79,7 @@ export function StockScreen({ navigation, route }: ScreenProps<'Stock'>) {
           )
         }
       </QueryView>
+      {criteria.query === '' && <AlertPermissionPrompt />}
       {openSheet === 'menu' && <StockMenuSheet onClose={closeSheet} />}
       {openSheet === 'scanner' && <FindProductSheet onClose={closeSheet} />}
     </Screen>
