@@ -1,7 +1,8 @@
 import type { PickedFile } from '@/platform/DocumentPicker';
+import type { ImportEntity } from '@/services/import/columns/columnAliases';
 
 export type ImportExportRoutes = {
   ImportExport: undefined;
-  /** Opens the file picker unless file is given. */
-  Import: { entity: 'products' | 'customers' | 'categories'; file?: PickedFile };
+  /** Asks for a file unless one is given. */
+  Import: { entity: ImportEntity; file?: PickedFile };
 };

@@ -1,1 +1,9 @@
-export type ImportExportErrorCode = never;
+export type ImportExportErrorCode =
+  | 'importFileTooLarge'
+  | 'importTooManyRows'
+  | 'importFileEmpty'
+  | 'importFileUnsupported'
+  | 'importEncodingInvalid'
+  | 'importQuoteUnclosed'
+  | 'importKeyColumnMissing'
+  | 'importAnswerRequired';

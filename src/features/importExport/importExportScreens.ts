@@ -1,3 +1,9 @@
 import type { FeatureScreens } from '@/components/navigation/Routes';
 
-export const importExportScreens: FeatureScreens = { insideTabs: {}, aboveTabs: {} };
+import { ImportExportScreen } from './ImportExportScreen';
+import { ImportScreen } from './ImportScreen';
+
+export const importExportScreens: FeatureScreens = {
+  insideTabs: { ImportExport: ImportExportScreen },
+  aboveTabs: { Import: ImportScreen },
+};
