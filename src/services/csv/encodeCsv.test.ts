@@ -28,9 +28,12 @@ test.each(['=1+1', '+90 555', '-2+3', '@SUM(A1)', ' =1+1'])('marks the formula %
   expect(await encodeRow([text])).toBe(`'${text}`);
 });
 
-test.each(['007', '8690000000012', '12E3'])('marks the code %s as text', async (text) => {
-  expect(await encodeRow([text])).toBe(`'${text}`);
-});
+test.each(['007', '8690000000012', '12E3', '100%', 'true'])(
+  'marks the convertible value %s as text',
+  async (text) => {
+    expect(await encodeRow([text])).toBe(`'${text}`);
+  },
+);
 
 test('quotes text that contains the delimiter of another region', async () => {
   expect(await encodeRow(['a;=1+1', 'a"b'])).toBe('"a;=1+1","a""b"');

@@ -1,8 +1,8 @@
 /**
- * Text that a spreadsheet would run as a formula, or convert to a number that loses leading zeros or
- * turns into `8.69E+12`. Leading apostrophes are matched too, so that marking is reversible.
+ * Text that a spreadsheet would run as a formula, or convert: `007` to 7, a barcode to `8.69E+12`,
+ * `100%` to 1. Leading apostrophes are matched too, so that marking is reversible.
  */
-const UNSAFE_TEXT_PATTERN = /^'*(?:\s*[=+\-@]|[\t\r]|0\d+$|\d{12,}$|\d+e\d+$)/i;
+const UNSAFE_TEXT_PATTERN = /^'*(?:\s*[=+\-@]|[\t\r]|(?:0\d+|\d{12,}|\d+e\d+|\d+%|true|false)$)/i;
 
 /** Prefixes unsafe text with an apostrophe, which makes a spreadsheet keep it as text. */
 export function addTextMarker(text: string): string {

@@ -74,6 +74,15 @@ test('does not take a data row with one known word as the header', () => {
   expect(detectLayout('products', [['Ekmek', 'adet', '10']]).headerRowIndex).toBe(NO_HEADER_ROW);
 });
 
+test('does not map a column of VAT amounts as a rate', () => {
+  const table = [
+    ['Name', 'VAT (10%)'],
+    ['Milk', '3.50'],
+  ];
+
+  expect(detectLayout('products', table).fields).toEqual(['name', null]);
+});
+
 test.each(IMPORT_ENTITIES)('no alias of %s occurs twice', (entity) => {
   const aliases = Object.values(COLUMN_ALIASES[entity]).flatMap((aliasList) => aliasList.split(','));
   const labels = compact(aliases.map((alias) => !alias.endsWith('*') && normalizeLabel(alias)));

@@ -25,11 +25,20 @@ export function countKnownColumns(table: Table): number {
   return Math.max(0, ...IMPORT_ENTITIES.flatMap((entity) => listKnownNameCounts(entity, table)));
 }
 
+function isFlagColumn(rows: Table, columnIndex: number): boolean {
+  return compact(rows.map((row) => row[columnIndex])).every((cell) => !/\d/.test(String(cell)));
+}
+
 /** Maps the columns by the names in the row at headerRowIndex. */
 function createLayout(entity: ImportEntity, table: Table, headerRowIndex: number): Layout {
   const columnCount = Math.min(maxBy(table, (row) => row.length)?.length ?? 0, MAXIMUM_COLUMN_COUNT);
   const headerRow = Array.from({ length: columnCount }, (_, index) => table[headerRowIndex]?.[index] ?? '');
-  return { headerRowIndex, fields: matchColumnNames(entity, headerRow) };
+  const sampleRows = table.slice(headerRowIndex + 1, headerRowIndex + HEADER_SEARCH_ROW_COUNT);
+  // A column named `VAT (10%)` may hold VAT amounts instead of flags.
+  const fields = matchColumnNames(entity, headerRow).map((field, index) =>
+    field === 'taxFlag' && !isFlagColumn(sampleRows, index) ? null : field,
+  );
+  return { headerRowIndex, fields };
 }
 
 /** Takes the first row with the most known column names as the header, which skips title rows. */

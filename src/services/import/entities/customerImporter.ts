@@ -50,7 +50,7 @@ export const customerImporter: Importer = {
 
   async saveRows(transaction, rows) {
     for (const { record, match } of rows) {
-      if (match) await updateMatchedCustomer(transaction, match.id, record);
+      if (match) await updateMatchedCustomer(transaction, match, record);
       else await createCustomer(transaction, { ...record, name: record.name ?? '' });
     }
   },

@@ -24,6 +24,14 @@ test.each(['="036000291452"', "'036000291452", '036000291452.0', '036 000 291 45
   },
 );
 
+test.each([
+  ['10001.0', '10001'],
+  ['10,001', '10001'],
+  ['150.001', '150.001'],
+])('reads the SKU %s as %s', async (cell, sku) => {
+  expect((await parseFile(`name;sku\nMilk;${cell}`)).records).toMatchObject([{ sku }]);
+});
+
 test('takes a valid GTIN in the SKU column as the barcode', async () => {
   const { records } = await parseFile('name,sku\nTea,8690000000012\nBread,8690000000013');
 
