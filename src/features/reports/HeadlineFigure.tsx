@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { estimateTextWidthEm } from '@/services/reports/measureColumn';
 import { FittedText } from '@/ui/FittedText';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';
 
-/** A longer value does not fit a 320-point screen at full size. */
-const MAXIMUM_FULL_SIZE_LENGTH = 11;
+/** A wider value does not fit a 320-point screen at full size. */
+const MAXIMUM_FULL_SIZE_WIDTH_EM = 7;
 
 interface HeadlineFigureProps {
   label: string;
@@ -24,7 +25,7 @@ export function HeadlineFigure({ label, value, color, children }: HeadlineFigure
         {label}
       </Text>
       <View style={layoutStyles.wrappingRow}>
-        {value.length > MAXIMUM_FULL_SIZE_LENGTH ? (
+        {estimateTextWidthEm(value) > MAXIMUM_FULL_SIZE_WIDTH_EM ? (
           <View style={layoutStyles.fill}>
             <FittedText variant="title" {...textProps} />
           </View>
@@ -37,4 +38,4 @@ export function HeadlineFigure({ label, value, color, children }: HeadlineFigure
   );
 }
 
-const styles = StyleSheet.create({ value: { fontSize: 36, lineHeight: 46 } });
+const styles = StyleSheet.create({ value: { fontSize: 36, lineHeight: 52 } });

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { Localization } from '@/i18n/createLocalization';
 
 import { formatTableCell } from './formatReportValue';
@@ -6,13 +8,14 @@ import { COLUMN_KINDS, type ReportColumn } from './reportColumns';
 
 const CHARACTER_WIDTH_EM = 0.62;
 
-/** Returns an upper estimate of the width of text in multiples of the font size. */
+/** Returns a generous estimate of the width of text in multiples of the font size. */
 export function estimateTextWidthEm(text: string): number {
   return text.replace(/[\u2066-\u2069]/g, '').length * CHARACTER_WIDTH_EM;
 }
 
-/** The widest amount is the least or the greatest, so a long table needs only those two formatted. */
-function selectExtremeAmounts(rows: readonly ReportRow[], column: ReportColumn): ReportRow[] {
+/** Returns the rows that may be the widest, so that a long table formats few cells. */
+function selectCandidateRows(rows: readonly ReportRow[], column: ReportColumn): ReportRow[] {
+  if (COLUMN_KINDS[column] !== 'money') return uniqBy(rows, (row) => `${row[column]} ${row.unit}`);
   const amounts = rows.map((row) => Number(row[column] ?? 0));
   return [
     { [column]: amounts.reduce((least, amount) => Math.min(least, amount), 0) },
@@ -27,9 +30,8 @@ export function measureColumn(
   localization: Localization,
   headingFontScale = 1,
 ): number {
-  const candidateRows = COLUMN_KINDS[column] === 'money' ? selectExtremeAmounts(rows, column) : rows;
   const headingWords = localization.t(`reports.columns.${column}`).split(' ');
-  return candidateRows.reduce(
+  return selectCandidateRows(rows, column).reduce(
     (widthEm, row) => Math.max(widthEm, estimateTextWidthEm(formatTableCell(row, column, localization))),
     Math.max(...headingWords.map(estimateTextWidthEm)) * headingFontScale,
   );

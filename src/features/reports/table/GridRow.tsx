@@ -35,7 +35,7 @@ export function GridRow({ model, label, renderFigure }: GridRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1.5, flexShrink: 1 },
   figures: { flexGrow: 1, maxWidth: '100%' },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });

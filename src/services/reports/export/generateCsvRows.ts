@@ -2,9 +2,9 @@ import { QUANTITY_EXPONENT } from '@/domain/quantity';
 import { PERCENT_EXPONENT } from '@/domain/vat';
 import type { Localization } from '@/i18n/createLocalization';
 
-import { divideProgress } from '../../divideProgress';
 import { readTableRows } from './readTableRows';
 import { createDecimalCell, createTrimmedDecimalCell, type CsvCell, type CsvRow } from '../../csv/encodeCsv';
+import { divideProgress } from '../../divideProgress';
 import type { LongTaskOptions } from '../../longTask';
 import type { Report, ReportRow } from '../Report';
 import { COLUMN_KINDS, type ReportColumn } from '../reportColumns';

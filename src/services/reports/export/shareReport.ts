@@ -2,10 +2,10 @@ import type { Localization } from '@/i18n/createLocalization';
 import type { AppDependencies } from '@/platform/AppDependencies';
 
 import { buildFileName } from './buildFileName';
-import { divideProgress } from '../../divideProgress';
 import { generateCsvRows } from './generateCsvRows';
 import { getBusiness } from '../../business/getBusiness';
 import { shareCsvFile } from '../../csv/shareCsvFile';
+import { divideProgress } from '../../divideProgress';
 import { reportProgress, type LongTaskOptions } from '../../longTask';
 import type { ServiceContext } from '../../ServiceContext';
 import { buildPrintJob } from '../pdf/buildPrintJob';

@@ -5,11 +5,11 @@ import type { DateRange } from '@/domain/calendarDate';
 import { hasErrorCode } from '@/domain/errors/DomainError';
 
 import { buildFileName } from './buildFileName';
-import { divideProgress } from '../../divideProgress';
 import { generateCsvRows } from './generateCsvRows';
 import type { ExportOptions } from './shareReport';
 import { getBusiness } from '../../business/getBusiness';
 import { encodeCsv } from '../../csv/encodeCsv';
+import { divideProgress } from '../../divideProgress';
 import { getCurrentDate } from '../../getCurrentDate';
 import { requirePro } from '../../license/proStatus';
 import { reportProgress } from '../../longTask';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
+import { PAYMENT_METHODS } from '@/domain/payment';
 
 import type { ServiceContext } from '../../ServiceContext';
 import { requireReportAccess } from '../reportAccess';
@@ -28,6 +29,14 @@ export const SALES_FIGURES = [
 
 export type DaySummary = Record<(typeof SALES_FIGURES)[number], number> & { businessDate: CalendarDate };
 
+const PAYMENT_COLUMNS = sql.raw(
+  PAYMENT_METHODS.map(
+    (method) => `coalesce((
+      select amount from paymentDayTotal where businessDate = salesDayTotal.businessDate and method = '${method}'
+    ), 0) as ${method}Sales`,
+  ).join(', '),
+);
+
 /** Returns one row per day that has a sale, refund or void, earliest first. */
 export async function getDailySummary(context: ServiceContext, range: DateRange): Promise<DaySummary[]> {
   await requireReportAccess(context, 'dailySummary', range);
@@ -36,27 +45,19 @@ export async function getDailySummary(context: ServiceContext, range: DateRange)
       totalSales - vatAmount - costAmount as profit,
       cashSales + cardSales + transferSales + creditSales - totalSales as roundingAmount
     from (
-      select sales.*,
-        sum(iif(method = 'cash', amount, 0)) as cashSales,
-        sum(iif(method = 'card', amount, 0)) as cardSales,
-        sum(iif(method = 'transfer', amount, 0)) as transferSales,
-        sum(iif(method = 'credit', amount, 0)) as creditSales
-      from (
-        select businessDate,
-          sum(case documentType when 'sale' then documentCount when 'void' then -documentCount else 0 end) as saleCount,
-          sum(iif(documentType = 'refund', 0, grossAmount)) as grossSales,
-          sum(iif(documentType = 'refund', -grossAmount, 0)) as refundAmount,
-          sum(grossAmount) as totalSales,
-          sum(discountAmount) as discountAmount,
-          sum(vatAmount) as vatAmount,
-          sum(costAmount) as costAmount,
-          sum(uncostedAmount) as uncostedAmount
-        from salesDayTotal
-        where businessDate between ${range.startDate} and ${range.endDate}
-        group by businessDate
-      ) as sales
-      left join paymentDayTotal using (businessDate)
+      select businessDate, ${PAYMENT_COLUMNS},
+        sum(case documentType when 'sale' then documentCount when 'void' then -documentCount else 0 end) as saleCount,
+        sum(iif(documentType = 'refund', 0, grossAmount)) as grossSales,
+        sum(iif(documentType = 'refund', -grossAmount, 0)) as refundAmount,
+        sum(grossAmount) as totalSales,
+        sum(discountAmount) as discountAmount,
+        sum(vatAmount) as vatAmount,
+        sum(costAmount) as costAmount,
+        sum(uncostedAmount) as uncostedAmount
+      from salesDayTotal
+      where businessDate between ${range.startDate} and ${range.endDate}
       group by businessDate
+      order by businessDate
     )
     order by businessDate`.execute(context.database);
   return rows;

@@ -5,7 +5,7 @@ import type { Money } from '@/domain/money';
 import type { Quantity, Unit } from '@/domain/quantity';
 
 import type { ServiceContext } from '../../ServiceContext';
-import { findWholeMonths } from '../calendarMonths';
+import { findWholeMonths, getMonthRange } from '../calendarMonths';
 import { requireReportAccess } from '../reportAccess';
 
 /** Amounts are net of refunds and voids. All amount-only lines form one row whose product fields are null. */
@@ -40,11 +40,25 @@ function selectSoldAmounts(range: DateRange) {
     union all ${selectSaleLines({ ...range, startDate: addCalendarDays(wholeMonths.endDate, 1) })}`;
 }
 
+/** Extends range to the end of its last month if no sale follows it there, as when it ends today. */
+async function completeLastMonth({ database }: ServiceContext, range: DateRange): Promise<DateRange> {
+  const { endDate } = getMonthRange(range.endDate);
+  const laterDay = await database
+    .selectFrom('salesDayTotal')
+    .select('businessDate')
+    .where('businessDate', '>', range.endDate)
+    .where('businessDate', '<=', endDate)
+    .limit(1)
+    .executeTakeFirst();
+  return laterDay ? range : { ...range, endDate };
+}
+
 /** Returns one row per product sold, refunded or voided in range, highest totalSales first. */
 export async function getProductSales(context: ServiceContext, range: DateRange): Promise<ProductSales[]> {
   await requireReportAccess(context, 'productSales', range);
+  const soldAmounts = selectSoldAmounts(await completeLastMonth(context, range));
   const { rows } = await sql<ProductSales>`
-    with sold (productId, quantity, grossAmount, vatAmount, costAmount) as (${selectSoldAmounts(range)}),
+    with sold (productId, quantity, grossAmount, vatAmount, costAmount) as (${soldAmounts}),
     total as (
       select productId, sum(quantity) as quantity, sum(grossAmount) as totalSales,
         sum(grossAmount - vatAmount) as netSales, sum(costAmount) as costAmount

@@ -7,16 +7,32 @@ import type { ServiceContext } from '../../ServiceContext';
 import { requireReportAccess } from '../reportAccess';
 import { listVatRateTotals, type VatRateTotal } from './listVatRateTotals';
 
+type DailyVatRateTotal = VatRateTotal & { businessDate: CalendarDate };
+
+/** A year has about a thousand rows, which cross the native boundary faster as one JSON value. */
+async function listDailyOutputRates(
+  { database }: ServiceContext,
+  range: DateRange,
+): Promise<DailyVatRateTotal[]> {
+  const { rows } = await sql<{ json: string }>`
+    select json_group_array(json_object(
+      'businessDate', businessDate, 'vatRateBasisPoints', vatRateBasisPoints,
+      'netAmount', netAmount, 'vatAmount', vatAmount, 'grossAmount', netAmount + vatAmount
+    )) as json
+    from (
+      select * from vatDayTotal
+      where businessDate between ${range.startDate} and ${range.endDate} and direction <> 'input'
+      order by businessDate, direction, vatRateBasisPoints
+    )`.execute(database);
+  return rows.flatMap((row) => JSON.parse(row.json) as DailyVatRateTotal[]);
+}
+
 /** vatDue is negative when input VAT exceeds output VAT. */
 export async function getVatSummary(context: ServiceContext, range: DateRange) {
   await requireReportAccess(context, 'vat', range);
   const outputRates = await listVatRateTotals(context, range, 'output');
   const inputRates = await listVatRateTotals(context, range, 'input');
-  const { rows: dailyOutputRates } = await sql<VatRateTotal & { businessDate: CalendarDate }>`
-    select businessDate, vatRateBasisPoints, netAmount, vatAmount, netAmount + vatAmount as grossAmount
-    from vatDayTotal
-    where businessDate between ${range.startDate} and ${range.endDate} and direction = 'output'
-    order by businessDate, direction, vatRateBasisPoints`.execute(context.database);
+  const dailyOutputRates = await listDailyOutputRates(context, range);
   const outputVat = sumBy(outputRates, (rate) => rate.vatAmount);
   const inputVat = sumBy(inputRates, (rate) => rate.vatAmount);
   return { outputRates, inputRates, dailyOutputRates, outputVat, inputVat, vatDue: outputVat - inputVat };
