@@ -15,6 +15,8 @@ async function openStockMenuItem(app: PreviewApp, label: string) {
 }
 
 async function scanItems(app: PreviewApp, ...itemNames: (keyof typeof ITEM_NUMBERS)[]) {
+  // The scanner is paused until the previous sheet has closed.
+  await app.getControl('button', app.t('common.close')).waitFor({ state: 'hidden' });
   for (const itemName of itemNames) await app.scanCode(createDemoBarcode(ITEM_NUMBERS[itemName]));
 }
 
@@ -57,10 +59,10 @@ const returnGoods: Scenario['run'] = async (app, captureScreen) => {
   await openStockMenuItem(app, app.t('stock.suppliers'));
   await app.pressButton(app.selectName(SUPPLIER_NAMES));
   await app.pressButton(app.t('customers.supplier.returnGoods'));
-  await captureScreen('return-empty');
+  await captureScreen('empty');
   await scanItems(app, 'milk');
   await openConfirmation(app);
-  await captureScreen('return-confirm');
+  await captureScreen('confirm');
   await app.pressButton(app.t('purchasing.supplierReturn.confirm'));
   await app.getControl('heading', app.t('common.documentTypes.supplierReturn')).waitFor();
   await app.restart();
@@ -70,70 +72,72 @@ const returnGoods: Scenario['run'] = async (app, captureScreen) => {
 
 const editReorderList: Scenario['run'] = async (app, captureScreen) => {
   await openStockMenuItem(app, app.t('purchasing.reorder.title'));
-  await captureScreen('reorder');
-  await app.pressButton(app.selectName(MILK_NAMES));
-  await captureScreen('reorder-quantity');
+  await captureScreen('list');
+  await app.pressButton(app.selectName('Cola 330 ml|Kola 330 ml|Cola 330 ml|كولا'));
+  await captureScreen('quantity');
   await app.pressButton(app.t('purchasing.reorder.skip'));
   await app.pressButton(app.t('purchasing.reorder.share'));
-  await captureScreen('reorder-share');
+  await captureScreen('share');
+};
+
+const countStock: Scenario['run'] = async (app, captureScreen) => {
+  await openStockMenuItem(app, app.t('purchasing.count.title'));
+  await captureScreen('setup');
+  await app.pressButton(app.t('purchasing.count.start'));
+  await captureScreen('empty');
+  await app.typeText(app.t('sell.search'), app.selectName(APPLE_NAMES));
+  await app.fillNumberField(app.selectName(APPLE_NAMES), '17.9');
+  await scanItems(app, 'cherries', 'cola', 'milk');
+  await app.pressButton(app.selectName(MILK_NAMES));
+  await app.selectOption(app.t('purchasing.count.addMore'));
+  await app.typeOnKeypad('2');
+  await captureScreen('quantity');
+  await app.pressButton(app.t('common.done'));
+  await captureScreen('counted');
+  await app.pressButton(app.t('purchasing.hideCamera'));
+  await app.page.getByRole('radio', { checked: false }).click();
+  await captureScreen('uncounted');
+  await app.pressButton(app.t('common.discard'));
+  await captureScreen('discard');
+  await app.pressButton(app.t('common.keepEditing'));
+  await app.pressButton(app.t('purchasing.count.review'));
+  await captureScreen('review');
+};
+
+const changePrices: Scenario['run'] = async (app, captureScreen) => {
+  await openStockMenuItem(app, app.t('purchasing.prices.title'));
+  await app.fillNumberField(app.t('purchasing.prices.values.percent'), '12');
+  await captureScreen('preview');
+  await app.pressButton(app.t('purchasing.prices.scope'));
+  await captureScreen('scope');
+  await app.pressButton(app.t('purchasing.prices.selectionScope'));
+  await app.page.getByRole('checkbox').nth(0).click();
+  await app.page.getByRole('checkbox').nth(2).click();
+  await captureScreen('selection');
+  await app.pressButton(new RegExp(`^${app.t('common.done')} ·`));
+  await app.pressButton(app.t('purchasing.prices.apply', { count: 2 }));
+  await app.getControl('button', app.t('common.undo')).waitFor();
+  await captureScreen('undo');
+};
+
+/** In order: the return and the reorder list use the supplier that the delivery creates. */
+const FLOWS = {
+  delivery: receiveDelivery,
+  count: countStock,
+  prices: changePrices,
+  reorder: editReorderList,
+  return: returnGoods,
 };
 
 export const scenarios: Scenario[] = [
   {
-    name: 'purchasing-delivery',
+    name: 'purchasing',
     shop: 'demo',
     async run(app, captureScreen) {
-      await receiveDelivery(app, captureScreen);
-      await app.restart();
-      await returnGoods(app, captureScreen);
-      await app.restart();
-      await editReorderList(app, captureScreen);
-    },
-  },
-  {
-    name: 'purchasing-count',
-    shop: 'demo',
-    async run(app, captureScreen) {
-      await openStockMenuItem(app, app.t('purchasing.count.title'));
-      await captureScreen('setup');
-      await app.pressButton(app.t('purchasing.count.start'));
-      await captureScreen('empty');
-      await app.typeText(app.t('sell.search'), app.selectName(APPLE_NAMES));
-      await app.fillNumberField(app.selectName(APPLE_NAMES), '17.9');
-      await scanItems(app, 'cherries', 'cola', 'milk');
-      await app.pressButton(app.selectName(MILK_NAMES));
-      await app.selectOption(app.t('purchasing.count.addMore'));
-      await app.typeOnKeypad('2');
-      await captureScreen('quantity');
-      await app.pressButton(app.t('common.done'));
-      await captureScreen('counted');
-      await app.pressButton(app.t('purchasing.hideCamera'));
-      await app.page.getByRole('radio', { checked: false }).click();
-      await captureScreen('uncounted');
-      await app.pressButton(app.t('common.discard'));
-      await captureScreen('discard');
-      await app.pressButton(app.t('common.keepEditing'));
-      await app.pressButton(app.t('purchasing.count.review'));
-      await captureScreen('review');
-    },
-  },
-  {
-    name: 'purchasing-prices',
-    shop: 'demo',
-    async run(app, captureScreen) {
-      await openStockMenuItem(app, app.t('purchasing.prices.title'));
-      await app.fillNumberField(app.t('purchasing.prices.values.percent'), '12');
-      await captureScreen('preview');
-      await app.pressButton(app.t('purchasing.prices.scope'));
-      await captureScreen('scope');
-      await app.pressButton(app.t('purchasing.prices.selectionScope'));
-      await app.page.getByRole('checkbox').nth(0).click();
-      await app.page.getByRole('checkbox').nth(2).click();
-      await captureScreen('selection');
-      await app.pressButton(new RegExp(`^${app.t('common.done')} ·`));
-      await app.pressButton(app.t('purchasing.prices.apply', { count: 2 }));
-      await app.getControl('button', app.t('common.undo')).waitFor();
-      await captureScreen('undo');
+      for (const [flowName, runFlow] of Object.entries(FLOWS)) {
+        await runFlow(app, (stateName) => captureScreen(`${flowName}-${stateName}`));
+        await app.restart();
+      }
     },
   },
   {

@@ -1,12 +1,13 @@
-import { sql, type InferResult, type SqlBool } from 'kysely';
+import type { InferResult } from 'kysely';
 
 import type { Database } from '@/database/Database';
 import { bindList } from '@/database/sqlFragments';
 import { parseInput } from '@/domain/parseInput';
 import { applyPriceRule, type PriceRule } from '@/domain/priceChange';
 
+import { fetchProductPage, type ProductCursor } from '../catalog/fetchProductPage';
 import { selectProductSummaries } from '../catalog/productSummary';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import type { Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import type { PriceEdit } from './lastPriceChange';
 import { priceChangeInputSchema, type PriceScope } from './priceChangeInputSchema';
@@ -29,7 +30,6 @@ function selectScopedProducts(database: Database, { categoryId, supplierId, prod
 }
 
 export type ScopedProduct = InferResult<ReturnType<typeof selectScopedProducts>>[number];
-type ProductCursor = Pick<ScopedProduct, 'searchText' | 'id'>;
 
 /** Returns a page of the fixed-price products in scope, in name order. */
 export async function listScopedProducts(
@@ -37,14 +37,8 @@ export async function listScopedProducts(
   { scope, cursor }: { scope: PriceScope; cursor?: ProductCursor | null },
 ): Promise<Page<ScopedProduct, ProductCursor>> {
   await requireOwnerRole(context);
-  let products = selectScopedProducts(context.database, scope);
-  if (cursor) {
-    products = products.where(
-      sql<SqlBool>`(product.searchText, product.id) > (${cursor.searchText}, ${cursor.id})`,
-    );
-  }
-  const rows = await products.orderBy('product.searchText').orderBy('product.id').limit(PAGE_SIZE).execute();
-  return createPage(rows, ({ searchText, id }) => ({ searchText, id }));
+  const products = selectScopedProducts(context.database, scope);
+  return fetchProductPage(products, cursor);
 }
 
 /** Returns an edit for each product whose price input.rule changes. */

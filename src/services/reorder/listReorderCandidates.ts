@@ -19,6 +19,7 @@ function getRecentSalesRange({ clock }: ServiceContext): DateRange {
   return { startDate: formatISO(monthStart, { representation: 'date' }), endDate };
 }
 
+/** Filters with `not isArchived`, which avoids the name index, so that every lookup runs in id order. */
 function selectProductDemand(context: ServiceContext) {
   const { startDate, endDate } = getRecentSalesRange(context);
   // A product's first movement bounds its sales period, so that a new product's rate is not diluted.
@@ -45,7 +46,7 @@ function selectProductDemand(context: ServiceContext) {
         where productId = product.id and isArchived = 0 and packSize > 1
       )`.as('packSize'),
     ])
-    .where('product.isArchived', '=', 0);
+    .where(sql<SqlBool>`not product.isArchived`);
 }
 
 /**

@@ -1,12 +1,11 @@
 import { sql, type SqlBool } from 'kysely';
 
+import { fetchProductPage, type ProductCursor } from '../catalog/fetchProductPage';
 import { selectProductSummaries, type ProductSummary } from '../catalog/productSummary';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import type { Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { selectCountLines } from './countedProducts';
 import { findStockCountDraft } from './stockCountDraft';
-
-type ProductCursor = Pick<ProductSummary, 'searchText' | 'id'>;
 
 export interface StockCountProgress {
   /** Null in a count of the whole shop. */
@@ -15,12 +14,10 @@ export interface StockCountProgress {
   uncountedProductCount: number;
 }
 
-function selectUncountedProducts(context: ServiceContext, categoryId: string | null) {
-  const products = selectProductSummaries(context.database)
-    .where('product.isArchived', '=', 0)
-    .where('product.tracksStock', '=', 1)
-    .where('product.id', 'not in', selectCountLines(context).select('line.productId'));
-  return categoryId ? products.where('product.categoryId', '=', categoryId) : products;
+function buildUncountedCondition(context: ServiceContext, categoryId: string | null) {
+  const isInCategory = categoryId === null ? sql`true` : sql`product.categoryId = ${categoryId}`;
+  const countedProductIds = selectCountLines(context).select('line.productId');
+  return sql<SqlBool>`${isInCategory} and product.tracksStock and product.id not in ${countedProductIds}`;
 }
 
 /** Returns null when no count is in progress. */
@@ -28,14 +25,16 @@ export async function getStockCountProgress(context: ServiceContext): Promise<St
   const draft = await findStockCountDraft(context);
   if (!draft) return null;
   const rowCount = sql<number>`count(*)`.as('rowCount');
+  const uncountedProducts = context.database
+    .selectFrom('product')
+    // `isArchived = 0` would select the name index and add one table lookup per product.
+    .where(sql<SqlBool>`not product.isArchived`)
+    .where(buildUncountedCondition(context, draft.categoryId));
   return context.database
     .selectNoFrom([
       sql<string | null>`(select name from category where id = ${draft.categoryId})`.as('categoryName'),
       selectCountLines(context).select(rowCount).as('countedProductCount'),
-      selectUncountedProducts(context, draft.categoryId)
-        .clearSelect()
-        .select(rowCount)
-        .as('uncountedProductCount'),
+      uncountedProducts.select(rowCount).as('uncountedProductCount'),
     ])
     .$castTo<StockCountProgress>()
     .executeTakeFirstOrThrow();
@@ -47,12 +46,8 @@ export async function listUncountedProducts(
   { cursor }: { cursor?: ProductCursor | null },
 ): Promise<Page<ProductSummary, ProductCursor>> {
   const draft = await findStockCountDraft(context);
-  let products = selectUncountedProducts(context, draft?.categoryId ?? null);
-  if (cursor) {
-    products = products.where(
-      sql<SqlBool>`(product.searchText, product.id) > (${cursor.searchText}, ${cursor.id})`,
-    );
-  }
-  const rows = await products.orderBy('product.searchText').orderBy('product.id').limit(PAGE_SIZE).execute();
-  return createPage(rows, ({ searchText, id }) => ({ searchText, id }));
+  const products = selectProductSummaries(context.database)
+    .where('product.isArchived', '=', 0)
+    .where(buildUncountedCondition(context, draft?.categoryId ?? null));
+  return fetchProductPage(products, cursor);
 }

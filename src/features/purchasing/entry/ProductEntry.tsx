@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { ScreenFocusContext } from '@/components/navigation/ScreenFocusContext';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
+import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
 import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
@@ -14,6 +15,7 @@ import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
 import { SearchField } from '@/ui/fields/SearchField';
 import { IconButton } from '@/ui/IconButton';
+import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 import { CatalogPromptSheet, type CatalogPrompt } from './CatalogPromptSheet';
 import { useProductScans, type ProductScanOptions } from './useProductScans';
@@ -28,12 +30,16 @@ interface ProductEntryProps extends ProductScanOptions {
 /** The search field and continuous scanner above the lines of a delivery, a return or a count. */
 export function ProductEntry({ isPaused, children, ...scanOptions }: ProductEntryProps) {
   const { t } = useLocalization();
+  const reportError = use(ErrorReporterContext);
+  const isScreenFocused = use(ScreenFocusContext);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [query, setQuery] = useState('');
   const [isCameraEnabled, setIsCameraEnabled] = useState(true);
   const [prompt, setPrompt] = useState<CatalogPrompt | null>(null);
   const { caption, handleScan } = useProductScans(scanOptions, setPrompt);
   const isCameraVisible = isCameraEnabled && query === '';
-  useWakeLock(use(ScreenFocusContext) && isCameraVisible);
+  const isSheetOpen = isPaused || prompt !== null;
+  useWakeLock(isScreenFocused && isCameraVisible);
 
   function closeSearch() {
     Keyboard.dismiss();
@@ -69,15 +75,23 @@ export function ProductEntry({ isPaused, children, ...scanOptions }: ProductEntr
   return (
     <>
       <ScreenToolbar>
-        <SearchField label={t('sell.search')} value={query} onChange={setQuery} trailing={cameraButton} />
-        {isCameraVisible && (
-          <ProductScanner onScan={handleScan} caption={caption} isPaused={isPaused || prompt !== null} />
-        )}
+        <SearchField
+          label={t('sell.search')}
+          value={query}
+          onChange={setQuery}
+          onFocus={() => setIsSearchFocused(true)}
+          onBlur={() => setIsSearchFocused(false)}
+          trailing={cameraButton}
+        />
+        {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}
       </ScreenToolbar>
       {query === '' ? (
         children
       ) : (
         <ProductSearchResults query={query} onSelect={selectProduct} emptyAction={createButton} />
+      )}
+      {isScreenFocused && !isSearchFocused && !isSheetOpen && (
+        <KeyboardScannerInput onScan={(code) => void handleScan(code).catch(reportError)} />
       )}
       {prompt && (
         <CatalogPromptSheet prompt={prompt} onSelect={selectProduct} onClose={() => setPrompt(null)} />
