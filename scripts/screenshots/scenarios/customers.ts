@@ -10,8 +10,13 @@ const LONG_NAMES = [
 ].join('|');
 
 /** Presses a sheet's main action, whose label contains an amount. */
-function submitSheet(app: PreviewApp): Promise<void> {
-  return app.page.getByRole('dialog').getByRole('button').last().click();
+async function submitSheet({ page }: PreviewApp): Promise<void> {
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function waitUntilToastEnds({ page }: PreviewApp): Promise<void> {
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 }
 
 export const scenarios: Scenario[] = [
@@ -33,8 +38,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('payment-refused');
       for (let index = 0; index < 3; index += 1) await app.pressButton(t('common.backspace'));
       await submitSheet(app);
-      await app.page.getByText(t('customers.payment.recorded')).waitFor();
-      await app.page.getByText(t('customers.payment.recorded')).waitFor({ state: 'hidden' });
+      await waitUntilToastEnds(app);
       await captureScreen('detail');
       await app.pressButton(t('customers.history.customerPayment.card'));
       await captureScreen('history-entry');
@@ -70,6 +74,8 @@ export const scenarios: Scenario[] = [
       );
       await captureScreen('form');
       await app.pressButton(t('common.save'));
+      await app.getControl('button', name).waitFor();
+      await waitUntilToastEnds(app);
       await captureScreen('long-list-row');
       await app.pressButton(name);
       await captureScreen('long-detail');
@@ -83,11 +89,47 @@ export const scenarios: Scenario[] = [
       await submitSheet(app);
       await app.pressButton(t('common.more'));
       await app.pressButton(t('customers.archive.title'));
+      await app.getControl('button', t('customers.archive.reactivate')).waitFor();
+      await captureScreen('archived-detail');
+      await app.pressButton(t('common.back'));
       await captureScreen('all-archived');
       await app.pressButton(t('customers.archive.filter'));
       await captureScreen('archive');
+    },
+  },
+  {
+    name: 'suppliers',
+    shop: 'empty',
+    async run(app, captureScreen) {
+      const { t } = app;
+      const name = app.selectName('Valley Dairy|Ova Süt Ürünleri|Lácteos del Valle|ألبان الوادي');
+      await app.openTab('Stock');
+      await app.pressButton(t('common.more'));
+      await app.pressButton(t('customers.supplier.listTitle'));
+      await captureScreen('empty');
+      await app.pressButton(t('customers.supplier.add'));
+      await app.typeText(t('common.name'), name);
+      await app.typeText(t('customers.phone'), '+44 7700 900200');
+      await app.fillNumberField(t('customers.supplier.openingBalance'), '480');
+      await captureScreen('form');
+      await app.pressButton(t('common.save'));
       await app.pressButton(name);
-      await captureScreen('archived-detail');
+      await app.pressButton(t('customers.payment.title'));
+      await app.selectOption(t('customers.supplier.fromBank'));
+      await app.typeOnKeypad('200');
+      await captureScreen('payment');
+      await submitSheet(app);
+      await waitUntilToastEnds(app);
+      await captureScreen('detail');
+      await app.pressButton(t('common.back'));
+      await captureScreen('list');
+      await app.pressButton(t('common.back'));
+      await app.pressButton(t('stock.empty.manual'));
+      await app.pressButton(t('customers.supplier.label'));
+      await captureScreen('picker');
+      await app.typeText(t('customers.search'), name);
+      await app.pressButton(t('customers.supplier.new'));
+      await captureScreen('picker-duplicate');
     },
   },
 ];

@@ -1,12 +1,8 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Landmark from 'lucide-react-native/icons/landmark';
-
 import { DEBT_PAYMENT_METHODS, type DebtPaymentMethod, type PartyType } from '@/domain/party';
 import { useLocalization } from '@/i18n/useLocalization';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-const METHOD_ICONS = { cash: Banknote, card: CreditCard, transfer: Landmark };
+import { PAYMENT_METHOD_ICONS } from '../paymentMethodIcons';
 
 interface DebtPaymentMethodControlProps {
   partyType: PartyType;
@@ -25,7 +21,7 @@ export function DebtPaymentMethodControl({ partyType, ...props }: DebtPaymentMet
   const options = DEBT_PAYMENT_METHODS[partyType].map((method) => ({
     value: method,
     label: formatMethod(method),
-    icon: METHOD_ICONS[method],
+    icon: PAYMENT_METHOD_ICONS[method],
   }));
   return <SegmentedControl label={t('common.paymentMethod')} options={options} {...props} />;
 }

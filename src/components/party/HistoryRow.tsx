@@ -18,6 +18,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import type { Tone } from '@/ui/theme';
 
+import { useCurrentDate } from '../contexts';
 import { formatHistoryTitle } from './formatHistoryTitle';
 
 /** Opening balances and corrections use the default icon. */
@@ -35,9 +36,12 @@ const DOCUMENT_ICONS: Partial<Record<DocumentType, { icon: LucideIcon; tone: Ton
 };
 
 export function HistoryRow({ entry, onPress }: { entry: PartyHistoryEntry; onPress: () => void }) {
-  const { t, formatMoney, formatSignedMoney, formatRelativeDateTime } = useLocalization();
+  const { t, formatMoney, formatSignedMoney, formatRelativeDate, formatRelativeDateTime } = useLocalization();
   const title = formatHistoryTitle(entry, t);
-  const timeText = formatRelativeDateTime(entry.occurredAt);
+  const isToday = entry.businessDate === useCurrentDate();
+  const timeText = isToday
+    ? formatRelativeDateTime(entry.occurredAt)
+    : formatRelativeDate(entry.businessDate);
   const amountText = formatSignedMoney(entry.amount);
   const balanceText = formatMoney(entry.balance);
   const statusText = entry.isReversed ? t('customers.history.reversed') : '';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type * as v from 'valibot';
 
 import type { PartyType } from '@/domain/party';
@@ -35,6 +36,7 @@ function LoadedPartyForm({
   const { t, formatMoney } = useLocalization();
   const navigation = useNavigation();
   const showToast = useToast();
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const form = useForm(customerInputSchema, {
     name: party?.name ?? '',
     phone: party?.phone ?? '',
@@ -45,6 +47,7 @@ function LoadedPartyForm({
 
   function saveParty() {
     return form.submitForm(async (fields) => {
+      setIsSubmitted(true);
       await onSave(fields);
       if (!party) showToast(t('customers.added', { name: fields.name }));
       navigation.goBack();
@@ -53,7 +56,12 @@ function LoadedPartyForm({
 
   return (
     <FormScreen title={title} form={form} submitLabel={t('common.save')} onSubmit={saveParty}>
-      <PartyNameField partyType={partyType} partyId={party?.id} {...form.getFieldProps('name')} />
+      <PartyNameField
+        partyType={partyType}
+        partyId={party?.id}
+        isSubmitted={isSubmitted}
+        {...form.getFieldProps('name')}
+      />
       <PhoneField {...form.getFieldProps('phone')} />
       {!party && (
         <NumberField

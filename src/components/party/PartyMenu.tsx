@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -10,7 +9,6 @@ import { archiveParty } from '@/services/parties/archiveParty';
 import { getPartyKey, type Party } from '@/services/parties/getParty';
 import { Chip } from '@/ui/Chip';
 import { MenuSheet } from '@/ui/sheets/MenuSheet';
-import { useToast } from '@/ui/useToast';
 
 import { CorrectionSheet } from './CorrectionSheet';
 import { WriteOffSheet } from './WriteOffSheet';
@@ -19,17 +17,9 @@ import { useCommand } from '../data/useCommand';
 /** The actions that require the owner role: correction, write-off and archiving. */
 export function PartyMenu({ party }: { party: Party }) {
   const { t } = useLocalization();
-  const navigation = useNavigation();
-  const showToast = useToast();
   const moveToArchive = useCommand(archiveParty);
   const [openSheet, setOpenSheet] = useState<'menu' | 'correction' | 'writeOff' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-
-  async function archiveAndClose() {
-    await moveToArchive(getPartyKey(party));
-    showToast(t('customers.archive.done', { name: party.name }));
-    navigation.goBack();
-  }
 
   return (
     <>
@@ -58,7 +48,7 @@ export function PartyMenu({ party }: { party: Party }) {
               tone: 'neutral',
               title: t('customers.archive.title'),
               subtitle: t(party.balance === 0 ? 'customers.archive.hint' : 'customers.archive.blockedHint'),
-              onPress: archiveAndClose,
+              onPress: () => moveToArchive(getPartyKey(party)),
             },
           ]}
           onClose={closeSheet}

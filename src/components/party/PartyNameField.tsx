@@ -9,16 +9,18 @@ interface PartyNameFieldProps {
   partyType: PartyType;
   /** The party being edited, which is not its own duplicate. */
   partyId?: string;
+  /** Hides the hint, which would match the new party while the form closes. */
+  isSubmitted: boolean;
   value: string;
   error?: string;
   onChange: (name: string) => void;
 }
 
 /** Points out a name that is in use. It is accepted, since two people can share one. */
-export function PartyNameField({ partyType, partyId, ...fieldProps }: PartyNameFieldProps) {
+export function PartyNameField({ partyType, partyId, isSubmitted, ...fieldProps }: PartyNameFieldProps) {
   const { t } = useLocalization();
   const matches = useServiceQuery(listPartiesByName, { partyType, name: fieldProps.value });
-  const duplicate = matches.data?.find((party) => party.id !== partyId);
+  const duplicate = isSubmitted ? undefined : matches.data?.find((party) => party.id !== partyId);
   return (
     <TextField
       label={t('common.name')}

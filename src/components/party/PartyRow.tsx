@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { TINTS } from '@/domain/appearance';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -9,9 +11,9 @@ import type { Tone } from '@/ui/theme';
 
 import { useBalanceStatus } from './useBalanceStatus';
 
-/** Derives a stable tint from the random end of a UUID. */
-function selectTint(partyId: string): Tone {
-  return TINTS[Number.parseInt(partyId.slice(-4), 16) % TINTS.length] ?? 'neutral';
+function selectTint(name: string): Tone {
+  const nameHash = sumBy([...name], (character) => character.charCodeAt(0));
+  return TINTS[nameHash % TINTS.length] ?? 'neutral';
 }
 
 export function PartyRow({ party, onPress }: { party: PartyListItem; onPress: () => unknown }) {
@@ -23,7 +25,7 @@ export function PartyRow({ party, onPress }: { party: PartyListItem; onPress: ()
       : t('customers.owedSince', { date: formatShortDate(party.debtStartedAt) });
   return (
     <ListRow
-      leading={<IconTile name={party.name} tone={party.isArchived ? 'neutral' : selectTint(party.id)} />}
+      leading={<IconTile name={party.name} tone={party.isArchived ? 'neutral' : selectTint(party.name)} />}
       title={party.name}
       subtitle={subtitle}
       value={amountText}

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { PartyType } from '@/domain/party';
 import { useLocalization } from '@/i18n/useLocalization';
 import { partyInputSchema } from '@/services/parties/partyInputSchemas';
@@ -20,14 +22,23 @@ interface QuickPartySheetProps {
 export function QuickPartySheet({ partyType, initialName, onSubmit, onClose }: QuickPartySheetProps) {
   const { t } = useLocalization();
   const form = useForm(partyInputSchema, { name: initialName, phone: '' });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function saveParty() {
+    return form.submitForm((fields) => {
+      setIsSubmitted(true);
+      return onSubmit(fields);
+    });
+  }
+
   return (
     <Sheet
       title={t(`customers.${partyType}.new`)}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label={t('common.save')} onPress={() => form.submitForm(onSubmit)} />}
+      footer={<Button label={t('common.save')} onPress={saveParty} />}
     >
-      <PartyNameField partyType={partyType} {...form.getFieldProps('name')} />
+      <PartyNameField partyType={partyType} isSubmitted={isSubmitted} {...form.getFieldProps('name')} />
       <PhoneField {...form.getFieldProps('phone')} />
     </Sheet>
   );

@@ -48,7 +48,7 @@ test('refuses a card payment above the debt', async () => {
   await selectOption('Card');
   await typeOnKeypad('50');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('A payment can’t be more than the €42.00 owed.');
+  expect(await screen.findByRole('alert')).toHaveTextContent('That is more than the €42.00 owed.');
   expect(screen.getByRole('button', { name: 'Record €50.00' })).toBeDisabled();
 });
 

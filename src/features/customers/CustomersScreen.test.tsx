@@ -51,6 +51,8 @@ test('moves a customer without a balance to the archive', async () => {
   await pressButton('Maria');
   await pressButton('More');
   await pressButton('Archive');
+  await screen.findByRole('button', { name: 'Bring back' });
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Archived 1' })).toBeOnTheScreen();
 });

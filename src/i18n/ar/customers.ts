@@ -142,7 +142,6 @@ export const customers: Translation<typeof source, 'ar'> = {
     title: 'أرشفة',
     hint: 'إخفاء من القائمة مع حفظ السجل',
     blockedHint: 'عندما يصبح الرصيد صفرًا',
-    done: 'تمت أرشفة {{name}}',
     filter: 'الأرشيف',
     status: 'في الأرشيف',
     statusWithBalance: 'في الأرشيف، ويبقى ظاهرًا حتى يصبح الرصيد صفرًا.',
@@ -150,7 +149,7 @@ export const customers: Translation<typeof source, 'ar'> = {
     allArchived: 'الجميع في الأرشيف',
   },
   errors: {
-    paymentExceedsBalance: 'لا يمكن أن تزيد الدفعة على الدين البالغ {{debt, money}}.',
+    paymentExceedsBalance: 'المبلغ أكبر من الدين ({{debt, money}}).',
     paymentAlreadyReversed: 'سبق إلغاء هذه الدفعة.',
     documentNotPayment: 'يمكن إلغاء الدفعات فقط.',
     writeOffExceedsBalance: 'الدين {{debt, money}} فقط',

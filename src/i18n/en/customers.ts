@@ -127,7 +127,6 @@ export const customers = {
     title: 'Archive',
     hint: 'Hide from the list, keep the history',
     blockedHint: 'Once the balance is zero',
-    done: '{{name}} archived',
     filter: 'Archived',
     status: 'Archived',
     statusWithBalance: 'Archived, but listed until the balance is zero.',
@@ -135,7 +134,7 @@ export const customers = {
     allArchived: 'Everyone is in the archive',
   },
   errors: {
-    paymentExceedsBalance: 'A payment can’t be more than the {{debt, money}} owed.',
+    paymentExceedsBalance: 'That is more than the {{debt, money}} owed.',
     paymentAlreadyReversed: 'This payment has already been reversed.',
     documentNotPayment: 'Only a payment can be reversed.',
     writeOffExceedsBalance: 'The debt is only {{debt, money}}',

@@ -133,7 +133,6 @@ export const customers: Translation<typeof source, 'es'> = {
     title: 'Archivar',
     hint: 'Se oculta y conserva su historial',
     blockedHint: 'Cuando el saldo sea cero',
-    done: 'Se archivó a {{name}}',
     filter: 'Archivados',
     status: 'Archivado',
     statusWithBalance: 'Archivado, pero visible mientras tenga saldo.',
@@ -141,7 +140,7 @@ export const customers: Translation<typeof source, 'es'> = {
     allArchived: 'Todos están archivados',
   },
   errors: {
-    paymentExceedsBalance: 'El pago no puede superar la deuda de {{debt, money}}.',
+    paymentExceedsBalance: 'Supera la deuda de {{debt, money}}.',
     paymentAlreadyReversed: 'Este pago ya está anulado.',
     documentNotPayment: 'Solo se puede anular un pago.',
     writeOffExceedsBalance: 'La deuda es de solo {{debt, money}}',

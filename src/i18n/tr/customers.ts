@@ -130,7 +130,6 @@ export const customers: Translation<typeof source, 'tr'> = {
     title: 'Arşivle',
     hint: 'Listeden gizlenir, hareketler kalır',
     blockedHint: 'Bakiye sıfırlanınca',
-    done: '{{name}} arşivlendi',
     filter: 'Arşiv',
     status: 'Arşivde',
     statusWithBalance: 'Arşivde, ancak bakiye sıfırlanana dek listede.',
@@ -138,7 +137,7 @@ export const customers: Translation<typeof source, 'tr'> = {
     allArchived: 'Herkes arşivde',
   },
   errors: {
-    paymentExceedsBalance: 'Ödeme, borçtan ({{debt, money}}) fazla olamaz.',
+    paymentExceedsBalance: 'Bu tutar borçtan ({{debt, money}}) fazla.',
     paymentAlreadyReversed: 'Bu ödeme zaten geri alındı.',
     documentNotPayment: 'Yalnızca ödemeler geri alınabilir.',
     writeOffExceedsBalance: 'Borç yalnızca {{debt, money}}',

@@ -32,6 +32,7 @@ function selectTransactions(database: Database, partyId: string) {
       'partyTransaction.method',
       'document.type',
       'document.shiftId',
+      'document.businessDate',
       'document.note',
       LINE_COUNT.as('lineCount'),
       IS_REVERSED.as('isReversed'),
