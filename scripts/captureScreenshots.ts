@@ -4,6 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
 import { chromium, type Browser } from '@playwright/test';
+import { noop } from 'es-toolkit/function';
 
 import { getLaunchOptions } from './browser/launchOptions';
 import { PreviewApp } from './browser/PreviewApp';
@@ -15,6 +16,7 @@ const USAGE =
   'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--scenarios PATTERN] [--variants en,dark,ar,tr,es,tablet]';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots/scenarios');
 const RENDER_DELAY_MS = 450;
+const BUSY_TIMEOUT_MS = 2000;
 
 async function loadScenarios(): Promise<Scenario[]> {
   const moduleUrls = readdirSync(SCENARIO_DIRECTORY).map(
@@ -48,6 +50,12 @@ async function runScenario(
   page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.message}`));
 
   async function captureScreen(stateName: string) {
+    // A state that shows progress stays busy, so the timeout is expected there.
+    await page
+      .locator('[aria-busy=true]')
+      .first()
+      .waitFor({ state: 'detached', timeout: BUSY_TIMEOUT_MS })
+      .catch(noop);
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({
       path: path.join(outputDirectory, variant.name, `${scenario.name}-${stateName}.png`),
@@ -82,7 +90,7 @@ async function captureScreenshots() {
   const variants = VARIANTS.filter((variant) => values.variants?.split(',').includes(variant.name) ?? true);
 
   const browser = await chromium.launch(getLaunchOptions());
-  const server = await startPreviewServer();
+  const server = await startPreviewServer(['--no-dev']);
   try {
     for (const variant of variants) {
       for (const scenario of scenarios)

@@ -11,4 +11,5 @@ export interface DemoShop extends DemoShopOptions {
   random: SeededRandom;
   products: Map<DemoProduct, ProductSummary>;
   customerIds: string[];
+  supplierId: string;
 }

@@ -5,6 +5,7 @@ import { subDays } from 'date-fns/subDays';
 import { createBusiness } from '@/services/business/createBusiness';
 import { getCurrentDate } from '@/services/getCurrentDate';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { createSupplier } from '@/services/suppliers/createSupplier';
 import { runInTransaction } from '@/services/writePath/runInTransaction';
 
 import { createSeededRandom } from '../createSeededRandom';
@@ -53,7 +54,14 @@ export function createDemoShop(appContext: ServiceContext, options: DemoShopOpti
       plannedSales: salesByDay.flat(),
       lastDate: getCurrentDate(appContext.clock),
     });
+    const supplier = await createSupplier(context, {
+      name: selectDemoName(
+        'Valley Wholesale|Bereket Toptan Gıda|Distribuciones del Valle|شركة الوادي للجملة',
+        options.language,
+      ),
+    });
     const shop = {
+      supplierId: supplier.id,
       ...options,
       context,
       random,

@@ -8,7 +8,8 @@ import { createLocalization, type Localization } from '@/i18n/createLocalization
 import { DEMO_CURRENCIES, selectDemoName } from '@dev/demo/demoCatalog';
 import type { DemoShopOptions } from '@dev/DevControls';
 
-const STARTUP_TIMEOUT_MS = 300_000;
+const BUNDLING_TIMEOUT_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 60_000;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -34,7 +35,7 @@ export class PreviewApp {
   }
 
   async open(url: string): Promise<void> {
-    await this.page.goto(url, { timeout: STARTUP_TIMEOUT_MS });
+    await this.page.goto(url, { timeout: BUNDLING_TIMEOUT_MS });
     await this.waitUntilStarted();
   }
 

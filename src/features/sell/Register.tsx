@@ -111,7 +111,9 @@ export function Register() {
               />
             }
           />
-          {isCameraOpen && !isSearching && <CartScanner onScan={addCode} isPaused={sheet !== null} />}
+          {isCameraOpen && !isSearching && (
+            <CartScanner onScan={addCode} isPaused={sheet !== null} hasUnsoldScan={unsoldScan !== null} />
+          )}
           {unsoldScan && !isSearching && (
             <UnsoldScanNotice scan={unsoldScan} openSheet={openSheet} addCode={addCode} />
           )}

@@ -33,13 +33,13 @@ export function SellScreen({ navigation }: ScreenProps<'Sell'>) {
       {shift === null && (
         <IconButton
           icon={History}
-          label={t('sell.pastShifts')}
+          label={t('shift.history')}
           onPress={() => navigation.navigate('ShiftHistory')}
         />
       )}
       <IconButton
         icon={ReceiptText}
-        label={t('sell.salesHistory')}
+        label={t('sales.history')}
         onPress={() => navigation.navigate('SalesHistory')}
       />
     </>

@@ -10,8 +10,6 @@ export const sell: Translation<typeof source, 'ar'> = {
   noShiftTitle: 'افتح الوردية لتبدأ البيع',
   noShiftMessage: 'عُدّ النقد في الصندوق الآن ليتطابق الحساب عند الإغلاق.',
   shiftSince: 'الوردية منذ {{time}}',
-  pastShifts: 'الورديات السابقة',
-  salesHistory: 'سجل المبيعات',
   favorites: 'المفضلة',
   allProducts: 'الكل',
   newProduct: 'صنف جديد',

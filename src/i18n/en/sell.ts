@@ -7,8 +7,6 @@ export const sell = {
   noShiftTitle: 'Open a shift to start selling',
   noShiftMessage: 'Count the cash in the drawer now, and it will add up when you close.',
   shiftSince: 'Shift since {{time}}',
-  pastShifts: 'Past shifts',
-  salesHistory: 'Sales history',
   favorites: 'Favourites',
   allProducts: 'All',
   newProduct: 'New product',

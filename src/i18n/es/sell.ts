@@ -10,8 +10,6 @@ export const sell: Translation<typeof source, 'es'> = {
   noShiftTitle: 'Abre la caja para vender',
   noShiftMessage: 'Cuenta ahora el efectivo y la caja cuadrará al cerrar.',
   shiftSince: 'Caja desde {{time}}',
-  pastShifts: 'Turnos anteriores',
-  salesHistory: 'Historial de ventas',
   favorites: 'Favoritos',
   allProducts: 'Todo',
   newProduct: 'Producto nuevo',

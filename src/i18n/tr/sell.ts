@@ -10,8 +10,6 @@ export const sell: Translation<typeof source, 'tr'> = {
   noShiftTitle: 'Satış için kasayı açın',
   noShiftMessage: 'Kasadaki parayı şimdi sayın, kapanışta hesap tutsun.',
   shiftSince: 'Açılış {{time}}',
-  pastShifts: 'Geçmiş vardiyalar',
-  salesHistory: 'Satış geçmişi',
   favorites: 'Favoriler',
   allProducts: 'Tümü',
   newProduct: 'Yeni ürün',

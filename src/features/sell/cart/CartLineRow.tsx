@@ -14,6 +14,7 @@ import { StockWarning } from './StockWarning';
 import type { OpenSellSheet } from '../SellSheets';
 
 const MINIMUM_NAME_WIDTH = 76;
+const PRICE_CHARACTER_WIDTH = 8;
 
 export const CartLineRow = memo(function CartLineRow({
   line,
@@ -26,12 +27,17 @@ export const CartLineRow = memo(function CartLineRow({
   const { fontScale } = useWindowDimensions();
   const name = formatLineName(line, t);
   const discountAmount = calculateLineDiscount(line);
+  // When the unit price does not fit beside the stepper, the stepper and the total move to a second row.
+  const descriptionWidth = Math.max(
+    MINIMUM_NAME_WIDTH,
+    formatMoney(line.unitPrice).length * PRICE_CHARACTER_WIDTH,
+  );
   return (
     <View style={styles.row}>
       <Touchable
         label={t('sell.editLine', { name })}
         onPress={() => openSheet({ type: 'lineMenu', line })}
-        style={[styles.description, { flexBasis: MINIMUM_NAME_WIDTH * fontScale }]}
+        style={[styles.description, { flexBasis: descriptionWidth * fontScale }]}
       >
         <Text weight={500} numberOfLines={2}>
           {name}

@@ -14,7 +14,8 @@ export interface CartState {
   cart: Cart;
   /** Set until the next sale starts. */
   completedSale?: CompletedSale;
-  /** Set until the next edit. */
+  /** These describe the last edit. */
+  addedLine?: NewCartLine;
   removal?: { removedLines: CartLine[]; previousCart: Cart };
 }
 
@@ -41,13 +42,15 @@ export class CartStore {
     return () => void this.listeners.delete(listener);
   };
 
-  replaceCart(cart: Cart, removal?: CartState['removal']): Promise<void> {
-    this.setState({ cart, removal });
+  replaceCart(cart: Cart, lastEdit?: Pick<CartState, 'addedLine' | 'removal'>): Promise<void> {
+    this.setState({ cart, ...lastEdit });
     return saveActiveCart(this.context, cart);
   }
 
   addLine(line: NewCartLine): Promise<void> {
-    return this.replaceCart(addCartLine(this.state.cart, { ...line, id: this.context.generateId() }));
+    return this.replaceCart(addCartLine(this.state.cart, { ...line, id: this.context.generateId() }), {
+      addedLine: line,
+    });
   }
 
   updateLine(lineId: string, patch: Partial<CartLine>): Promise<void> {
@@ -57,7 +60,9 @@ export class CartStore {
   removeLines(removedLines: CartLine[]): Promise<void> {
     const previousCart = this.state.cart;
     const lineIds = removedLines.map((line) => line.id);
-    return this.replaceCart(removeCartLines(previousCart, lineIds), { removedLines, previousCart });
+    return this.replaceCart(removeCartLines(previousCart, lineIds), {
+      removal: { removedLines, previousCart },
+    });
   }
 
   /** Holds the current cart. The switch shows first, so that a scan during the save joins nextCart. */

@@ -1,9 +1,6 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Landmark from 'lucide-react-native/icons/landmark';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import X from 'lucide-react-native/icons/x';
 
+import { PAYMENT_METHOD_APPEARANCE } from '@/components/paymentMethodAppearance';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/payment';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Chip } from '@/ui/Chip';
@@ -11,8 +8,6 @@ import { ChipRow } from '@/ui/ChipRow';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import type { TenderEntry } from './useTenderEntry';
-
-const METHOD_ICONS = { cash: Banknote, card: CreditCard, transfer: Landmark, credit: NotebookPen };
 
 /** The parts already paid, each removable, and the method of the current part. */
 export function PaymentMethodControl({
@@ -26,7 +21,7 @@ export function PaymentMethodControl({
   const options = PAYMENT_METHODS.map((method) => ({
     value: method,
     label: t(`common.paymentMethods.${method}`),
-    icon: METHOD_ICONS[method],
+    icon: PAYMENT_METHOD_APPEARANCE[method].icon,
   }));
   return (
     <>

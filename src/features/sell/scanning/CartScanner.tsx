@@ -4,19 +4,17 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { useCartState } from '../cart/CartProvider';
 import { formatLineName } from '../cart/formatLineName';
 
-/** The camera above the cart. Its caption names the newest line. */
-export function CartScanner(props: { onScan: (code: string) => unknown; isPaused: boolean }) {
+interface CartScannerProps {
+  onScan: (code: string) => unknown;
+  isPaused: boolean;
+  hasUnsoldScan: boolean;
+}
+
+/** The camera above the cart. Its caption names the line that was just added. */
+export function CartScanner({ hasUnsoldScan, ...props }: CartScannerProps) {
   const { t } = useLocalization();
-  const newestLine = useCartState(({ cart, removal }) => (removal ? undefined : cart.lines[0]));
-  return (
-    <ProductScanner
-      caption={
-        newestLine && {
-          kind: 'success',
-          message: t('sell.lineAdded', { name: formatLineName(newestLine, t) }),
-        }
-      }
-      {...props}
-    />
-  );
+  const addedLine = useCartState((state) => state.addedLine);
+  const message =
+    addedLine && !hasUnsoldScan ? t('sell.lineAdded', { name: formatLineName(addedLine, t) }) : null;
+  return <ProductScanner caption={message === null ? null : { kind: 'success', message }} {...props} />;
 }

@@ -15,6 +15,7 @@ import { listProducts } from '@/services/catalog/listProducts';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Chip } from '@/ui/Chip';
 import { IconTile } from '@/ui/IconTile';
+import { LoadingState } from '@/ui/LoadingState';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { ProductTile } from './ProductTile';
@@ -69,6 +70,7 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
     return <ProductTile product={item} onSelect={onSelect} />;
   }
 
+  if (favorites.isPending) return <LoadingState />;
   return (
     <>
       <ScreenToolbar>
