@@ -53,6 +53,7 @@ export const scenarios: Scenario[] = [
       await waitForPreview(app, 4);
       await captureScreen('preview');
       await app.selectOption(t('importExport.tabs.columns'));
+      await app.page.mouse.wheel(0, 2000);
       await captureScreen('columns');
       await app.pressButton(t('importExport.importRows', { count: 4 }));
       await app.pressButton(t('common.done'));

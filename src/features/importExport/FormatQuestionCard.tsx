@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
@@ -44,7 +44,7 @@ export function FormatQuestionCard({ question, selectedAnswer, onAnswer }: Forma
           aria-checked={answer === selectedAnswer}
           leading={
             answer === selectedAnswer ? (
-              <Icon icon={CircleDot} color={theme.primary} />
+              <Icon icon={CircleCheck} color={theme.primary} />
             ) : (
               <Icon icon={Circle} color={theme.secondaryText} />
             )

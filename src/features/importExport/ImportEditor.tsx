@@ -1,3 +1,4 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useState, type ReactNode } from 'react';
 
 import { QueryView } from '@/components/data/QueryView';
@@ -13,9 +14,9 @@ import type { ImportRequest, ImportSummary } from '@/services/import/previewImpo
 import type { Table } from '@/services/import/table/Table';
 import { findOpenQuestion } from '@/services/import/values/ValueFormat';
 import { Button } from '@/ui/Button';
-import { ScrollContent } from '@/ui/ScrollContent';
+import { EmptyState } from '@/ui/EmptyState';
 
-import { ImportCounts } from './ImportCounts';
+import { ACCENT_ICONS } from './entityIcons';
 import { ImportResultView } from './ImportResultView';
 import { PreviewOptions } from './PreviewOptions';
 import { PreviewTabs } from './PreviewTabs';
@@ -50,34 +51,42 @@ export function ImportEditor({ entity, table, children }: ImportEditorProps) {
   }
 
   if (result) return <ImportResultView request={request} result={result} />;
+  if (task.isRunning) {
+    return (
+      <>
+        <EmptyState
+          icon={FileDown}
+          accentIcons={ACCENT_ICONS[entity]}
+          title={t('importExport.progressTitle')}
+          message={t('importExport.progressHint')}
+        />
+        <ScreenFooter>
+          <TaskProgress label={t('importExport.importing')} task={task} />
+        </ScreenFooter>
+      </>
+    );
+  }
   return (
     <QueryView query={query}>
-      {(preview) =>
-        task.isRunning ? (
-          <ScrollContent>
-            <ImportCounts summary={preview} />
-            <TaskProgress label={t('importExport.importing')} task={task} />
-          </ScrollContent>
-        ) : (
-          <>
-            <PreviewTabs request={request} preview={preview} onChange={updateRequest}>
-              {children}
-              <PreviewOptions request={request} preview={preview} onChange={updateRequest} />
-            </PreviewTabs>
-            <ScreenFooter>
-              <Button
-                label={getActionLabel(preview.rows.length)}
-                disabled={
-                  query.isFetching ||
-                  preview.rows.length === 0 ||
-                  findOpenQuestion(preview.questions, request.answers) !== undefined
-                }
-                onPress={startImport}
-              />
-            </ScreenFooter>
-          </>
-        )
-      }
+      {(preview) => (
+        <>
+          <PreviewTabs request={request} preview={preview} onChange={updateRequest}>
+            {children}
+            <PreviewOptions request={request} preview={preview} onChange={updateRequest} />
+          </PreviewTabs>
+          <ScreenFooter>
+            <Button
+              label={getActionLabel(preview.rows.length)}
+              disabled={
+                query.isFetching ||
+                preview.rows.length === 0 ||
+                findOpenQuestion(preview.questions, request.answers) !== undefined
+              }
+              onPress={startImport}
+            />
+          </ScreenFooter>
+        </>
+      )}
     </QueryView>
   );
 }

@@ -1,8 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import { useDependencies } from '@/components/contexts';
@@ -14,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 
+import { ACCENT_ICONS } from './entityIcons';
 import { ImportFileView } from './ImportFileView';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
@@ -35,7 +33,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
         <>
           <EmptyState
             icon={FileSpreadsheet}
-            accentIcons={entity === 'customers' ? [NotebookPen, Users, HandCoins] : undefined}
+            accentIcons={ACCENT_ICONS[entity]}
             title={t(`importExport.intro.${entity}.title`)}
             message={t(`importExport.intro.${entity}.message`)}
           />

@@ -24,11 +24,11 @@ export const importExport: Translation<typeof source, 'ar'> = {
   intro: {
     products: {
       title: 'أحضر قائمة أصنافك',
-      message: 'استخدم جدولك أو قائمة أسعار المورّد أو ملفًا من برنامج كاشير آخر. تراجع كل شيء قبل الحفظ.',
+      message: 'جدولك أو قائمة أسعار المورّد أو ملف من برنامج كاشير آخر. تراجعه قبل الحفظ.',
     },
     customers: {
       title: 'أحضر دفتر الديون',
-      message: 'عميل في كل صف: الاسم، ومعه الهاتف والدين وحد الدين إن وُجدت. تراجع كل شيء قبل الحفظ.',
+      message: 'عميل في كل صف، ومعه هاتفه ودينه وحد الدين إن وُجدت.',
     },
     categories: {
       title: 'أحضر فئاتك',
@@ -179,13 +179,14 @@ export const importExport: Translation<typeof source, 'ar'> = {
     ambiguousMatch: 'أكثر من سجل بهذا الاسم أو الرمز',
     productLimitReached: 'اكتمل حد النسخة المجانية',
   },
+  progressTitle: 'جارٍ حفظ قائمتك',
+  progressHint: 'إذا ألغيت يبقى متجرك كما كان.',
   errors: {
     importFileTooLarge: 'حجم هذا الملف أكبر من {{limit}} ميغابايت. قسّمه إلى ملفات أصغر.',
     importTooManyRows: 'في هذا الملف أكثر من {{limit, integer}} صف. قسّمه إلى ملفات أصغر.',
     importFileEmpty: 'هذا الملف فارغ.',
     importFileUnsupported: 'هذا الملف تالف أو محمي بكلمة مرور أو من نوع آخر. احفظه مجددًا بصيغة xlsx أو CSV.',
-    importEncodingInvalid:
-      'هذا الملف ليس نصًا بترميز {{encoding}}. اختر الترميز الذي حُفظ به أو احفظه مجددًا بصيغة «CSV UTF-8».',
+    importEncodingInvalid: 'هذا الملف ليس نصًا بترميز {{encoding}}. اختر الترميز الذي حُفظ به.',
     importQuoteUnclosed: 'في الصف {{rowNumber}} علامة اقتباس زائدة. احذفها واحفظ الملف مجددًا.',
     importKeyColumnMissing: 'لم يُعثر على عمود الاسم. اختر ما يحتويه كل عمود.',
     importAnswerRequired: 'اختر أولًا كيف تُقرأ «{{text}}» في الصف {{rowNumber}}.',

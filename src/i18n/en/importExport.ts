@@ -23,12 +23,11 @@ export const importExport = {
     products: {
       title: 'Bring your product list',
       message:
-        'Use your own spreadsheet, a supplier’s price list, or an export from Loyverse, Square or Shopify. You check everything before it is saved.',
+        'Your own spreadsheet, a supplier’s price list or a file from another till. You check it before anything is saved.',
     },
     customers: {
       title: 'Bring your credit book',
-      message:
-        'One customer per row: a name and, if you have them, a phone number, debt and credit limit. You check everything before it is saved.',
+      message: 'One customer per row, with their phone, debt and credit limit if you have them.',
     },
     categories: {
       title: 'Bring your categories',
@@ -171,14 +170,15 @@ export const importExport = {
     ambiguousMatch: 'several have this name or code',
     productLimitReached: 'free version is full',
   },
+  progressTitle: 'Saving your list',
+  progressHint: 'If you cancel, your shop stays as it was.',
   errors: {
     importFileTooLarge: 'This file holds more than {{limit}} MB. Split it into smaller files.',
     importTooManyRows: 'This file has more than {{limit, integer}} rows. Split it into smaller files.',
     importFileEmpty: 'This file is empty.',
     importFileUnsupported:
       'This file is damaged, has a password or is of another type. Save it again as .xlsx or CSV.',
-    importEncodingInvalid:
-      'This file is not {{encoding}} text. Choose the encoding it was saved in, or save it again as “CSV UTF-8”.',
+    importEncodingInvalid: 'This file is not {{encoding}} text. Choose the encoding it was saved in.',
     importQuoteUnclosed: 'Row {{rowNumber}} has a stray quotation mark. Remove it and save the file again.',
     importKeyColumnMissing: 'No name column was found. Choose what each column holds.',
     importAnswerRequired: 'Choose how to read “{{text}}” in row {{rowNumber}} first.',

@@ -26,12 +26,11 @@ export const importExport: Translation<typeof source, 'es'> = {
     products: {
       title: 'Trae tu lista de productos',
       message:
-        'Usa tu hoja de cálculo, la lista de un proveedor o un archivo de Loyverse, Square o Shopify. Lo revisas todo antes de guardar.',
+        'Tu hoja de cálculo, la lista de un proveedor o un archivo de otra caja. Lo revisas antes de guardar.',
     },
     customers: {
       title: 'Trae tu libreta de fiados',
-      message:
-        'Un cliente por fila: su nombre y, si los tienes, teléfono, deuda y límite. Lo revisas todo antes de guardar.',
+      message: 'Un cliente por fila, con su teléfono, deuda y límite si los tienes.',
     },
     categories: {
       title: 'Trae tus categorías',
@@ -178,6 +177,8 @@ export const importExport: Translation<typeof source, 'es'> = {
     ambiguousMatch: 'hay varios con este nombre o código',
     productLimitReached: 'límite de la versión gratuita',
   },
+  progressTitle: 'Guardando tu lista',
+  progressHint: 'Si cancelas, tu tienda queda como estaba.',
   errors: {
     importFileTooLarge: 'Este archivo tiene más de {{limit}} MB. Divídelo en archivos más pequeños.',
     importTooManyRows:
@@ -186,7 +187,7 @@ export const importExport: Translation<typeof source, 'es'> = {
     importFileUnsupported:
       'Este archivo está dañado, tiene contraseña o es de otro tipo. Guárdalo de nuevo como .xlsx o CSV.',
     importEncodingInvalid:
-      'Este archivo no es texto {{encoding}}. Elige la codificación con la que se guardó o guárdalo de nuevo como «CSV UTF-8».',
+      'Este archivo no es texto {{encoding}}. Elige la codificación con la que se guardó.',
     importQuoteUnclosed:
       'La fila {{rowNumber}} tiene unas comillas sueltas. Quítalas y guarda el archivo de nuevo.',
     importKeyColumnMissing: 'No se encontró la columna del nombre. Elige qué contiene cada columna.',

@@ -26,12 +26,11 @@ export const importExport: Translation<typeof source, 'tr'> = {
     products: {
       title: 'Ürün listenizi getirin',
       message:
-        'Kendi tablonuzu, toptancının fiyat listesini ya da Loyverse, Square veya Shopify dosyasını kullanın. Kaydetmeden önce her şeyi görürsünüz.',
+        'Kendi tablonuz, toptancının fiyat listesi veya başka bir kasanın dosyası. Kaydetmeden önce kontrol edersiniz.',
     },
     customers: {
       title: 'Veresiye defterinizi getirin',
-      message:
-        'Her satırda bir müşteri: adı ve varsa telefonu, borcu ve limiti. Kaydetmeden önce her şeyi görürsünüz.',
+      message: 'Her satırda bir müşteri: adı ve varsa telefonu, borcu ve limiti.',
     },
     categories: {
       title: 'Kategorilerinizi getirin',
@@ -174,14 +173,15 @@ export const importExport: Translation<typeof source, 'tr'> = {
     ambiguousMatch: 'aynı ad veya kod birden çok kayıtta var',
     productLimitReached: 'ücretsiz sürüm doldu',
   },
+  progressTitle: 'Listeniz kaydediliyor',
+  progressHint: 'İptal ederseniz dükkânınızda hiçbir şey değişmez.',
   errors: {
     importFileTooLarge: 'Bu dosya {{limit}} MB’tan büyük. Daha küçük dosyalara bölün.',
     importTooManyRows: 'Bu dosyada {{limit, integer}} satırdan fazlası var. Daha küçük dosyalara bölün.',
     importFileEmpty: 'Bu dosya boş.',
     importFileUnsupported:
       'Bu dosya bozuk, parolalı ya da başka türde. .xlsx veya CSV olarak yeniden kaydedin.',
-    importEncodingInvalid:
-      'Bu dosya {{encoding}} metni değil. Kaydedildiği kodlamayı seçin veya “CSV UTF-8” olarak yeniden kaydedin.',
+    importEncodingInvalid: 'Bu dosya {{encoding}} metni değil. Kaydedildiği kodlamayı seçin.',
     importQuoteUnclosed:
       '{{rowNumber}}. satırda fazladan bir tırnak işareti var. Silip dosyayı yeniden kaydedin.',
     importKeyColumnMissing: 'Ad sütunu bulunamadı. Her sütunda ne olduğunu seçin.',

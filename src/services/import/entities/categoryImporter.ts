@@ -1,10 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 
 import { foldSearchText } from '@/domain/searchText';
 
+import { appendCategories } from './appendCategories';
 import { skipRows, skipUnnamedRows, type Importer } from './Importer';
-import { createCategory, listCategories } from '../../catalog/categories';
-import { updateEntity } from '../../writePath/writeEntities';
+import { listCategories } from '../../catalog/categories';
+import { updateEntities } from '../../writePath/writeEntities';
 
 function getCategoryKey({ name = '' }: { name?: string }): string {
   return foldSearchText(name);
@@ -26,12 +28,13 @@ export const categoryImporter: Importer = {
   },
 
   async saveRows(transaction, rows) {
-    for (const { record, match } of rows) {
-      const { name = '', icon, tint } = record;
-      if (match) await updateEntity(transaction, 'category', match.id, { icon, tint });
-      else await createCategory(transaction, { name, icon, tint });
-    }
+    const updates = rows.flatMap(({ record, match }) =>
+      match ? { id: match.id, patch: pick(record, ['icon', 'tint']) } : [],
+    );
+    const newRecords = rows.flatMap(({ record, match }) => (match ? [] : record));
+    await updateEntities(transaction, 'category', updates);
+    await appendCategories(transaction, newRecords);
   },
 
-  rowsPerChunk: 20,
+  rowsPerChunk: 500,
 };

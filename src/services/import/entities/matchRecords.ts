@@ -17,7 +17,7 @@ interface MatchOptions {
 }
 
 /**
- * Pairs a record with an entity when they are the only unpaired ones that share a key. A record left
+ * Pairs the only record of the file that has a key with the only unpaired entity that has it. A record left
  * unpaired creates an entity, unless nothing distinguishes it from an unpaired entity.
  */
 export function matchRecords(
@@ -43,11 +43,7 @@ export function matchRecords(
   for (const getKey of keySelectors) {
     if (matches.size === entities.length) break;
     const entitiesByKey = groupUnpairedEntities(getKey);
-    const recordsByKey = groupBy(
-      records.filter((record) => !matches.has(record)),
-      getKey,
-    );
-    for (const [key, keyRecords] of Object.entries(recordsByKey)) {
+    for (const [key, keyRecords] of Object.entries(groupBy(records, getKey))) {
       const [entity, ...otherEntities] = entitiesByKey[key] ?? [];
       if (key === '' || !entity || otherEntities.length > 0) continue;
       // Among several records, one that has only this key takes precedence: the others can be new entities.
@@ -55,7 +51,7 @@ export function matchRecords(
         keyRecords.length === 1
           ? keyRecords
           : keyRecords.filter((item) => findMostSpecificSelector(item) === getKey);
-      if (record && otherRecords.length === 0) matches.set(record, entity);
+      if (record && otherRecords.length === 0 && !matches.has(record)) matches.set(record, entity);
     }
   }
 

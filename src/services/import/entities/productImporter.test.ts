@@ -108,6 +108,14 @@ test('skips a row whose name belongs to several products', async () => {
   expect(skippedRows).toMatchObject([{ reason: 'ambiguousMatch' }]);
 });
 
+test('does not match by a name that several rows share', async () => {
+  const { context } = await createShopWithMilk();
+
+  const result = await importFile(context, 'name,barcode,price\nMilk,11,1\nMilk,22,2');
+
+  expect(result).toMatchObject({ createdCount: 2, updatedCount: 0 });
+});
+
 test('creates only the categories that differ by more than case and accents', async () => {
   const context = await createTestContext();
   await createCategory(context, { name: 'İçecek' });

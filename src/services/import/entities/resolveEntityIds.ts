@@ -1,43 +1,48 @@
-import { compact, uniq } from 'es-toolkit/array';
+import { compact, uniq, uniqBy } from 'es-toolkit/array';
 
-import { TINTS } from '@/domain/appearance';
+import type { MasterRows } from '@/database/schema/masterTables';
 import { foldSearchText } from '@/domain/searchText';
 
-import { createCategory } from '../../catalog/categories';
-import { createSupplier } from '../../suppliers/createSupplier';
+import { appendCategories } from './appendCategories';
 import type { TransactionContext } from '../../writePath/runInTransaction';
+import { createEntities } from '../../writePath/writeEntities';
 
-type OptionalName = string | undefined;
+async function createSuppliers(transaction: TransactionContext, records: readonly { name: string }[]) {
+  const suppliers = records.map(({ name }): MasterRows['supplier'] => ({
+    id: transaction.generateId(),
+    name,
+    phone: '',
+    note: '',
+    isArchived: 0,
+  }));
+  await createEntities(transaction, 'supplier', suppliers);
+  return suppliers;
+}
 
-/** Returns the id for each of names, ignoring case and accents, and creates the missing entities. */
-async function resolveEntityIds(
-  { database }: TransactionContext,
-  table: 'category' | 'supplier',
-  names: readonly OptionalName[],
-  createEntity: (name: string, entityCount: number) => Promise<{ id: string }>,
-): Promise<Map<OptionalName, string>> {
-  const entities = await database
+const ENTITY_CREATORS = { category: appendCategories, supplier: createSuppliers };
+
+/** Returns the id for each of optionalNames, ignoring case and accents, and creates the missing entities. */
+export async function resolveEntityIds(
+  transaction: TransactionContext,
+  table: keyof typeof ENTITY_CREATORS,
+  optionalNames: readonly (string | undefined)[],
+): Promise<Map<string | undefined, string | undefined>> {
+  const names = compact(uniq(optionalNames));
+  if (names.length === 0) return new Map();
+  const storedEntities = await transaction.database
     .selectFrom(table)
     .select(['id', 'name'])
     .where('isArchived', '=', 0)
     .execute();
-  const idsByFoldedName = new Map(entities.map(({ id, name }) => [foldSearchText(name), id]));
-  const idsByName = new Map<OptionalName, string>();
-  for (const name of compact(uniq(names))) {
-    const foldedName = foldSearchText(name);
-    const id = idsByFoldedName.get(foldedName) ?? (await createEntity(name, idsByFoldedName.size)).id;
-    idsByFoldedName.set(foldedName, id);
-    idsByName.set(name, id);
-  }
-  return idsByName;
-}
+  const idsByFoldedName = new Map(storedEntities.map(({ id, name }) => [foldSearchText(name), id]));
 
-export function resolveCategoryIds(transaction: TransactionContext, names: readonly OptionalName[]) {
-  return resolveEntityIds(transaction, 'category', names, (name, categoryCount) =>
-    createCategory(transaction, { name, tint: TINTS[categoryCount % TINTS.length] }),
+  const missingNames = uniqBy(names, foldSearchText).filter(
+    (name) => !idsByFoldedName.has(foldSearchText(name)),
   );
-}
-
-export function resolveSupplierIds(transaction: TransactionContext, names: readonly OptionalName[]) {
-  return resolveEntityIds(transaction, 'supplier', names, (name) => createSupplier(transaction, { name }));
+  const createdEntities = await ENTITY_CREATORS[table](
+    transaction,
+    missingNames.map((name) => ({ name })),
+  );
+  for (const { id, name } of createdEntities) idsByFoldedName.set(foldSearchText(name), id);
+  return new Map(names.map((name) => [name, idsByFoldedName.get(foldSearchText(name))]));
 }

@@ -6,7 +6,7 @@ import { limitBatches, type ExpiryBatch } from '@/domain/expiryBatches';
 
 import { getAppliedRecord, type PlannedRow, type SaveOptions } from './Importer';
 import { listRecordBarcodes } from './planProducts';
-import { resolveCategoryIds, resolveSupplierIds } from './resolveEntityIds';
+import { resolveEntityIds } from './resolveEntityIds';
 import { createProducts } from '../../catalog/createProduct';
 import type { ProductFields, ProductInput } from '../../catalog/productInputSchema';
 import type { ProductUpdateInput } from '../../catalog/productUpdateSchema';
@@ -41,14 +41,10 @@ export async function saveProducts(
   rows: readonly PlannedRow[],
   options: SaveOptions,
 ): Promise<void> {
-  const categoryIds = await resolveCategoryIds(
-    transaction,
-    rows.map((row) => row.record.categoryName),
-  );
-  const supplierIds = await resolveSupplierIds(
-    transaction,
-    rows.map((row) => row.record.supplierName),
-  );
+  const categoryNames = rows.map((row) => row.record.categoryName);
+  const supplierNames = rows.map((row) => row.record.supplierName);
+  const categoryIds = await resolveEntityIds(transaction, 'category', categoryNames);
+  const supplierIds = await resolveEntityIds(transaction, 'supplier', supplierNames);
   const barcodesByProductId = await loadBarcodesByProductId(transaction, rows);
 
   const creations: ProductInput[] = [];

@@ -32,6 +32,12 @@ test.each([
   expect((await parseFile(`name;sku\nMilk;${cell}`)).records).toMatchObject([{ sku }]);
 });
 
+test('reads a barcode in scientific notation that has all its digits', async () => {
+  expect((await parseFile('name,barcode\nRice,6.281000000038E+12')).records).toMatchObject([
+    { barcode: '6281000000038' },
+  ]);
+});
+
 test('takes a valid GTIN in the SKU column as the barcode', async () => {
   const { records } = await parseFile('name,sku\nTea,8690000000012\nBread,8690000000013');
 

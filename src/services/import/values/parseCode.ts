@@ -1,3 +1,5 @@
+import { hasValidCheckDigit } from '@/domain/barcode';
+
 import { normalizeValueText } from './normalizeValueText';
 import type { Cell } from '../table/Table';
 
@@ -26,8 +28,15 @@ export function parseCode(cell: Cell): string | null {
   return SCIENTIFIC_NOTATION_PATTERN.test(text) ? null : removeNumberFormat(text, FORMATTED_CODE_PATTERN);
 }
 
+/** Returns the barcode in text such as `6.281000000038E+12`, provided that no digit was lost. */
+function expandScientificNotation(text: string): string | null {
+  const [, mantissa = '', powerOfTen] = /^(\d[.,]\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  const digits = mantissa.replace(/\D/, '');
+  return digits.length === Number(powerOfTen) + 1 && hasValidCheckDigit(digits) ? digits : null;
+}
+
 export function parseBarcode(cell: Cell): string | null {
-  const code = parseCode(cell);
+  const code = parseCode(cell) ?? expandScientificNotation(String(cell));
   if (!code || BARCODE_LIST_PATTERN.test(code)) return null;
   return removeNumberFormat(code, FORMATTED_BARCODE_PATTERN);
 }
