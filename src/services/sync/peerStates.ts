@@ -2,31 +2,30 @@ import * as v from 'valibot';
 
 import { readLocalValue, writeLocalValue, type LocalValue } from '../localValues';
 import type { ServiceContext } from '../ServiceContext';
-import { getVersionVector, versionVectorSchema, type VersionVector } from './versionVector';
+import { getVersionVector, versionVectorSchema } from './versionVector';
 
-const peerStateSchema = v.object({ versionVector: versionVectorSchema, receivedAt: v.number() });
+const peerStateSchema = v.object({
+  /** What the other phone held when this phone last received from it. */
+  versionVector: versionVectorSchema,
+  /** When this phone last merged a change set from it. */
+  mergedAt: v.optional(v.number()),
+});
 
-/** What each other phone held when this phone last received from it, by device id. */
-export const PEER_STATES: LocalValue<Record<string, v.InferOutput<typeof peerStateSchema>>> = {
+type PeerState = v.InferOutput<typeof peerStateSchema>;
+
+/** By device id. */
+export const PEER_STATES: LocalValue<Record<string, PeerState>> = {
   key: 'peerStates',
   schema: v.record(v.string(), peerStateSchema),
   defaultValue: {},
 };
 
-type PeerContext = Pick<ServiceContext, 'database' | 'clock'>;
-
-export async function recordPeerVersionVector(
-  context: PeerContext,
-  peerDeviceId: string,
-  versionVector: VersionVector,
-): Promise<void> {
-  await writeLocalValue(context, PEER_STATES, {
-    ...(await readLocalValue(context, PEER_STATES)),
-    [peerDeviceId]: { versionVector, receivedAt: context.clock.getTime() },
-  });
+export async function updatePeerState(context: ServiceContext, peerDeviceId: string, patch: PeerState): Promise<void> {
+  const peerStates = await readLocalValue(context, PEER_STATES);
+  await writeLocalValue(context, PEER_STATES, { ...peerStates, [peerDeviceId]: { ...peerStates[peerDeviceId], ...patch } });
 }
 
-/** Records that this database was just copied from sourceDeviceId, so that the first change set is small. */
-export async function recordCopiedVersionVector(context: PeerContext, sourceDeviceId: string): Promise<void> {
-  await recordPeerVersionVector(context, sourceDeviceId, await getVersionVector(context));
+/** Records that peerDeviceId has a copy of this database, so that the first change set is small. */
+export async function recordCopiedVersionVector(context: ServiceContext, peerDeviceId: string): Promise<void> {
+  await updatePeerState(context, peerDeviceId, { versionVector: await getVersionVector(context) });
 }
