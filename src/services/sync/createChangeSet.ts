@@ -19,8 +19,8 @@ import {
 } from './changeSetFormat';
 import { PEER_STATES } from './peerStates';
 import type { VersionVector } from './versionVector';
-import { addCompressedFile, ZIP_OPTIONS } from '../backup/archive/addCompressedFile';
-import { divideProgress } from '../backup/archive/divideProgress';
+import { addCompressedFile, ZIP_OPTIONS } from '../zip/addCompressedFile';
+import { divideProgress } from '../divideProgress';
 import { getBusiness } from '../business/getBusiness';
 import { findDevice } from '../devices/findDevice';
 import { readLocalValue } from '../localValues';
@@ -59,7 +59,9 @@ async function readPage({ database }: ServiceContext, pageRange: PageRange) {
   const documents: Record<string, Columns> = {};
   for (const table of DOCUMENT_TABLES) {
     const idColumn = sql.ref<string>(table === 'document' ? 'id' : 'documentId');
-    documents[table] = encodeColumns(await database.selectFrom(table).selectAll().where(idColumn, 'in', documentIds).execute());
+    documents[table] = encodeColumns(
+      await database.selectFrom(table).selectAll().where(idColumn, 'in', documentIds).execute(),
+    );
   }
   return { entries: encodeColumns(entries), documents };
 }
