@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { DERIVED_TABLE_DEFINITIONS } from '@/database/derivedTableDefinitions';
 import { ARCHIVE_TABLES } from '@/services/backup/archive/archiveTables';
+import { reconcileAccounts } from '@/services/ledger/reconcileAccounts';
 import { verifyIntegrity } from '@/services/ledger/verifyIntegrity';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { getRole } from '@/services/session/role';
@@ -37,6 +38,14 @@ export async function listDocumentIds({ database }: ServiceContext): Promise<str
 
 export async function assertHoldsDocuments(phone: ServiceContext, documentIds: string[]) {
   assertEmpty(difference(documentIds, await listDocumentIds(phone)), 'Lost documents');
+}
+
+export async function assertAccountsReconcile(phone: ServiceContext) {
+  const accounts = await reconcileAccounts(phone);
+  assertEmpty(
+    accounts.filter((account) => account.ledgerBalance !== account.subledgerBalance),
+    'Unreconciled accounts',
+  );
 }
 
 export async function assertConsistent(phone: ServiceContext) {

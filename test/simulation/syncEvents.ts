@@ -15,7 +15,12 @@ import {
 } from './phoneActions';
 import { runRandomCommand } from './randomCommands';
 import type { Environment, SimulatedPhone } from './simulatedPhone';
-import { assertConsistent, assertHoldsDocuments, listDocumentIds } from './syncAssertions';
+import {
+  assertAccountsReconcile,
+  assertConsistent,
+  assertHoldsDocuments,
+  listDocumentIds,
+} from './syncAssertions';
 
 const MAXIMUM_PHONE_COUNT = 5;
 const SKEW_UNITS_MS = [0, 20 * MILLISECONDS_PER_MINUTE, MILLISECONDS_PER_DAY, 365 * MILLISECONDS_PER_DAY];
@@ -56,6 +61,8 @@ export async function createMessage(
 
 export async function deliverMessage({ recipient, bytes, senderDocumentIds }: Message) {
   const documentIds = [...senderDocumentIds, ...(await listDocumentIds(recipient))];
+  // A merge on the owner device would settle, and so hide, a drawer that a command had left wrong.
+  await assertAccountsReconcile(recipient);
   try {
     await acceptChanges(recipient, bytes);
   } catch (error) {

@@ -28,7 +28,7 @@ import type { LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 import { listChangeLogHeads } from '../writePath/appendChangeLog';
 
-interface ChangeSetInput {
+export interface ChangeSetInput {
   recipientDeviceId: string;
   /** Sends the whole change log, whatever the recipient is known to hold. */
   includesEverything?: boolean;

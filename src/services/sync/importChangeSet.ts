@@ -22,9 +22,9 @@ interface ImportInput {
   confirmedCodes: readonly MergeConfirmationCode[];
 }
 
-async function requireKnownDevices(transaction: TransactionContext, { senderDeviceId, pages }: ChangeSetManifest) {
+async function requireKnownAuthors(transaction: TransactionContext, { pages }: ChangeSetManifest) {
   const knownIds = new Set((await listDevices(transaction)).map((device) => device.id));
-  const deviceId = [senderDeviceId, ...pages.map((page) => page.deviceId)].find((id) => !knownIds.has(id));
+  const deviceId = pages.map((page) => page.deviceId).find((id) => !knownIds.has(id));
   if (deviceId) throw new DomainError('changeSetFromUnknownDevice', { deviceId });
 }
 
@@ -35,7 +35,8 @@ export async function importChangeSet(
   options: LongTaskOptions,
 ): Promise<void> {
   const pages = changeSet.manifest.pages.filter(
-    ({ deviceId, lastSequenceNumber }) => !includesEntry(previousVector, { deviceId, sequenceNumber: lastSequenceNumber }),
+    ({ deviceId, lastSequenceNumber }) =>
+      !includesEntry(previousVector, { deviceId, sequenceNumber: lastSequenceNumber }),
   );
   const entries: ChangeLogRow[] = [];
   for (const page of pages) {
@@ -48,7 +49,7 @@ export async function importChangeSet(
   const previousDevices = await listDevices(transaction);
   const previousRole = await getRole(transaction);
   await applyPatchEntries(transaction, patchEntries);
-  await requireKnownDevices(transaction, changeSet.manifest);
+  await requireKnownAuthors(transaction, changeSet.manifest);
   await requireMergeConfirmations(transaction, { previousDevices, previousRole, entries, confirmedCodes });
 
   const documentIds = new Set(documentEntries.map((entry) => entry.documentId));

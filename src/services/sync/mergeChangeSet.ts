@@ -1,3 +1,4 @@
+import type { MasterRows } from '@/database/schema/masterTables';
 import { DomainError } from '@/domain/errors/DomainError';
 import type { MergeConfirmationCode } from '@/domain/errors/SyncErrorCode';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
@@ -18,17 +19,18 @@ import { summarizeMerge, type ChangeCount } from './summarizeMerge';
 import { getVersionVector, includesEntry, toVersionVector, type VersionVector } from './versionVector';
 import { rethrowAs } from '../backup/archive/rethrowAs';
 import { getBusiness } from '../business/getBusiness';
+import { findDevice } from '../devices/findDevice';
 import type { LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 import { runInTransaction, type TransactionContext } from '../writePath/runInTransaction';
 
-export interface MergeInput {
+interface MergeInput {
   bytes: Uint8Array;
   confirmedCodes?: readonly MergeConfirmationCode[];
 }
 
 export interface MergeResult {
-  senderDeviceId: string;
+  sender: MasterRows['device'];
   changeCounts: ChangeCount[];
 }
 
@@ -72,6 +74,8 @@ export async function mergeChangeSet(
     await importChangeSet(transaction, { changeSet, previousVector, confirmedCodes }, options).catch(
       rethrowAs('changeSetDamaged'),
     );
+    const sender = await findDevice(transaction, senderDeviceId);
+    if (!sender) throw new DomainError('changeSetFromUnknownDevice', { deviceId: senderDeviceId });
     await requirePermittedEntries(transaction, previousVector);
     await requireConsistentDocuments(transaction, previousVector);
     const changeCounts = await summarizeMerge(transaction, previousVector);
@@ -80,6 +84,6 @@ export async function mergeChangeSet(
       versionVector: toVersionVector(heads),
       mergedAt: transaction.clock.getTime(),
     });
-    return { senderDeviceId, changeCounts };
+    return { sender, changeCounts };
   });
 }

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { useIsOwner } from '@/components/contexts';
+import { ScreenFooter } from '@/components/screen/ScreenFooter';
+import { useLocalization } from '@/i18n/useLocalization';
+import { formatDeviceName } from '@/services/sync/formatDeviceName';
+import type { MergeResult } from '@/services/sync/mergeChangeSet';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ScrollContent } from '@/ui/ScrollContent';
+import { StatusMessage } from '@/ui/StatusMessage';
+import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
+import { ConflictList } from './ConflictList';
+import { formatChangeCounts } from './formatChangeCounts';
+
+export function SyncResult({ result }: { result: MergeResult }) {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const title = t('sync.result.title');
+  useAnnouncement(title);
+  return (
+    <>
+      <ScrollContent>
+        <StatusMessage icon={CircleCheck} tone="green" title={title} />
+        <Card>
+          <Text variant="secondary">
+            {t('sync.result.receivedFrom', { name: formatDeviceName(result.sender, t) })}
+          </Text>
+          <Text variant="subtitle">{formatChangeCounts(result.changeCounts, t)}</Text>
+        </Card>
+        {isOwner && <ConflictList />}
+      </ScrollContent>
+      <ScreenFooter>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    </>
+  );
+}
