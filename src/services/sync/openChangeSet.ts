@@ -19,7 +19,7 @@ import {
   type ChangeSetPage,
   type Columns,
 } from './changeSetFormat';
-import { MAXIMUM_TABLE_FILE_BYTE_COUNT, MAXIMUM_TIMESTAMP } from '../backup/archive/archiveLimits';
+import { MAXIMUM_TIMESTAMP } from '../backup/archive/archiveLimits';
 import { inflateEntry } from '../backup/archive/inflateEntry';
 import { rethrowAs } from '../backup/archive/rethrowAs';
 
@@ -29,6 +29,8 @@ export interface ChangeSet {
   /** Returns the columns of each document table. */
   readDocuments: (page: ChangeSetPage) => Promise<Record<string, Columns>>;
 }
+
+const MAXIMUM_FILE_BYTE_COUNT = 64_000_000;
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());
 
@@ -46,7 +48,9 @@ function requirePageEntries(page: ChangeSetPage, entries: ChangeLogRow[]): void 
   const isComplete = entries.length === page.lastSequenceNumber - page.firstSequenceNumber + 1;
   const isValid = entries.every(
     (entry, index) =>
-      entry.deviceId === page.deviceId && entry.sequenceNumber === page.firstSequenceNumber + index && isWellFormed(entry),
+      entry.deviceId === page.deviceId &&
+      entry.sequenceNumber === page.firstSequenceNumber + index &&
+      isWellFormed(entry),
   );
   if (!isComplete || !isValid) throw new DomainError('changeSetDamaged', page);
 }
@@ -54,7 +58,7 @@ function requirePageEntries(page: ChangeSetPage, entries: ChangeLogRow[]): void 
 async function inflateFile(zip: JSZip, fileName: string) {
   const file = zip.file(fileName);
   if (!file) throw new DomainError('changeSetDamaged', { fileName });
-  return inflateEntry(file, MAXIMUM_TABLE_FILE_BYTE_COUNT, {}).catch((error: unknown) => {
+  return inflateEntry(file, MAXIMUM_FILE_BYTE_COUNT, {}).catch((error: unknown) => {
     throw new DomainError('changeSetDamaged', { fileName, cause: String(error) });
   });
 }
@@ -78,7 +82,8 @@ export async function openChangeSet(crypto: CryptoProvider, bytes: Uint8Array): 
 
   async function readJsonFile(sha256: string): Promise<unknown> {
     const content = await inflateFile(zip, `${sha256}.json`);
-    if (bytesToHex(await crypto.computeSha256(content)) !== sha256) throw new DomainError('changeSetDamaged', { sha256 });
+    if (bytesToHex(await crypto.computeSha256(content)) !== sha256)
+      throw new DomainError('changeSetDamaged', { sha256 });
     return parseJson(content);
   }
 
@@ -91,7 +96,10 @@ export async function openChangeSet(crypto: CryptoProvider, bytes: Uint8Array): 
       return entries;
     },
     async readDocuments(page) {
-      return parseChangeSetValue(v.record(v.string(), columnsSchema), await readJsonFile(page.documentsSha256));
+      return parseChangeSetValue(
+        v.record(v.string(), columnsSchema),
+        await readJsonFile(page.documentsSha256),
+      );
     },
   };
 }
