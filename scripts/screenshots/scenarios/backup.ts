@@ -64,6 +64,9 @@ export const scenarios: Scenario[] = [
       await app.setLocalValue('lastBackupExportTime', Date.now() - 12 * MILLISECONDS_PER_DAY);
       await app.setLocalValue('backupDirectory', { uri: 'downloads', name: 'Downloads', hasFailed: true });
       await captureScreen('overdue');
+      await app.pressButton(app.t('common.back'));
+      await app.getControl('button', app.t('backup.reminder.action')).scrollIntoViewIfNeeded();
+      await captureScreen('reminder');
 
       await restartWithCorruptDatabase(app);
       await captureScreen('startup-error');

@@ -1,7 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { TaskProgress } from '@/components/TaskProgress';
@@ -10,9 +8,9 @@ import type { RestoreSource } from '@/services/backup/restore';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { Button } from '@/ui/Button';
 import { ScrollContent } from '@/ui/ScrollContent';
-import { StatusMessage } from '@/ui/StatusMessage';
 import { Text } from '@/ui/Text';
 
+import { CenteredStatus } from './CenteredStatus';
 import { RestoreReview } from './RestoreReview';
 import { useStagedRestore } from './useStagedRestore';
 
@@ -21,16 +19,6 @@ interface RestoreFlowProps {
   liveContext: ServiceContext | null;
   source: RestoreSource;
   onCancel: () => void;
-}
-
-function CenteredStatus(props: ComponentProps<typeof StatusMessage>) {
-  return (
-    <ScrollContent>
-      <View style={styles.centered}>
-        <StatusMessage {...props} />
-      </View>
-    </ScrollContent>
-  );
 }
 
 export function RestoreFlow({ liveContext, source, onCancel }: RestoreFlowProps) {
@@ -50,16 +38,18 @@ export function RestoreFlow({ liveContext, source, onCancel }: RestoreFlowProps)
   if (state.status === 'failed') {
     return (
       <>
-        <CenteredStatus
-          icon={CircleAlert}
-          tone="red"
-          title={t('backup.restore.failed')}
-          message={formatError(state.error)}
-        >
-          <Text variant="secondary" align="center">
-            {t('backup.restore.nothingChanged')}
-          </Text>
-        </CenteredStatus>
+        <ScrollContent>
+          <CenteredStatus
+            icon={CircleAlert}
+            tone="red"
+            title={t('backup.restore.failed')}
+            message={formatError(state.error)}
+          >
+            <Text variant="secondary" align="center">
+              {t('backup.restore.nothingChanged')}
+            </Text>
+          </CenteredStatus>
+        </ScrollContent>
         <ScreenFooter>
           <Button label={t('backup.restore.chooseAnother')} onPress={onCancel} />
         </ScreenFooter>
@@ -68,12 +58,14 @@ export function RestoreFlow({ liveContext, source, onCancel }: RestoreFlowProps)
   }
   return (
     <>
-      <CenteredStatus
-        icon={FileArchive}
-        tone="blue"
-        title={'file' in source ? source.file.name : t(`backup.localCopies.${source.localCopy.kind}`)}
-        message={t('backup.pickFileHint')}
-      />
+      <ScrollContent>
+        <CenteredStatus
+          icon={FileArchive}
+          tone="blue"
+          title={'file' in source ? source.file.name : t(`backup.localCopies.${source.localCopy.kind}`)}
+          message={t('backup.pickFileHint')}
+        />
+      </ScrollContent>
       <ScreenFooter>
         <TaskProgress
           label={t('backup.restore.checking')}
@@ -83,5 +75,3 @@ export function RestoreFlow({ liveContext, source, onCancel }: RestoreFlowProps)
     </>
   );
 }
-
-const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

@@ -8,9 +8,10 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { ScrollContent } from '@/ui/ScrollContent';
-import { StatusMessage } from '@/ui/StatusMessage';
 import { Text } from '@/ui/Text';
 import { ValueRow } from '@/ui/ValueRow';
+
+import { CenteredStatus } from './CenteredStatus';
 
 interface RestoreReviewProps {
   stagedRestore: StagedRestore;
@@ -51,7 +52,7 @@ export function RestoreReview({
     <>
       <ScrollContent>
         {replacedData && <ReplacedDataNotice {...replacedData} />}
-        <StatusMessage icon={Store} tone="green" title={summary.businessName} message={counts} />
+        <CenteredStatus icon={Store} tone="green" title={summary.businessName} message={counts} />
         <RowGroup>
           <ValueRow label={t('backup.restore.savedAt')} value={formatDateTime(savedAt)} />
           <ValueRow label={t('backup.restore.sales')} value={formatInteger(summary.saleCount)} />

@@ -26,7 +26,7 @@ interface Activation {
   prepareDatabase: (transaction: TransactionContext) => Promise<void>;
 }
 
-/** A database with a business stays as the safety copy. An unreadable one is kept for good. */
+/** A database with a business stays as the safety copy. An unreadable one is never deleted. */
 async function retireDatabase(
   liveContext: ServiceContext | null,
   { sqliteDriver, clock }: BackupDependencies,

@@ -43,7 +43,7 @@ async function stageSource(
   };
 }
 
-/** Validates source in a temporary database and changes nothing. liveContext is null when it is unreadable. */
+/** Validates source in a temporary database and changes nothing. liveContext is as in activateDatabase. */
 export async function stageRestore(
   liveContext: ServiceContext | null,
   dependencies: BackupDependencies,

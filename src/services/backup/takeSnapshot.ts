@@ -13,7 +13,7 @@ import { stageDatabaseCopy } from './stageDatabase';
 
 const KEPT_SNAPSHOT_COUNT = 2;
 
-/** The free space that must remain after a snapshot, so that it never takes the room for sales. */
+/** The free space that must remain after a snapshot, so that sales can still be written. */
 const RESERVED_BYTE_COUNT = 100_000_000;
 
 async function getDatabaseByteCount({ database }: ServiceContext): Promise<number> {
@@ -25,7 +25,7 @@ async function getDatabaseByteCount({ database }: ServiceContext): Promise<numbe
   return byteCount;
 }
 
-/** Copies the live database if there is room. An older snapshot is deleted only after the copy is complete. */
+/** Copies the live database if free space allows. An older snapshot is deleted only after the copy is complete. */
 export async function takeSnapshot(context: ServiceContext, dependencies: BackupDependencies): Promise<void> {
   const { sqliteDriver, fileSystem } = dependencies;
   const requiredByteCount = (await getDatabaseByteCount(context)) + RESERVED_BYTE_COUNT;
