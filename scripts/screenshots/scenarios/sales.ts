@@ -3,6 +3,7 @@ import type { Scenario } from '../Scenario';
 
 /** A history row's label ends with its line names, so this matches a sale of three lines or more. */
 const LONG_SALE_PATTERN = /\d:\d\d.* · .* · /;
+const AMOUNT_PATTERN = /\d[.,]\d\d/;
 
 function openLongSale(app: PreviewApp, index: number): Promise<void> {
   return app.page.getByRole('button', { name: LONG_SALE_PATTERN }).nth(index).click();
@@ -29,10 +30,9 @@ export const scenarios: Scenario[] = [
       await app.pressButton(app.t('sales.refund.action'));
       await app.pressButton(new RegExp(app.t('sales.refund.increase', { name: '.+' })));
       await captureScreen('refund');
-      await app.pressButton(
-        new RegExp(`^${app.t('sales.refund.submit', { amount: 0 }).replace(/\d[\d.,]*/, '.+')}$`),
-      );
+      await app.pressButton(AMOUNT_PATTERN);
       await app.pressButton(new RegExp(`^${app.t('common.documentTypes.refund')},`));
+      await app.page.getByRole('alert').waitFor({ state: 'hidden' });
       await captureScreen('refund-detail');
       await app.pressButton(app.t('common.back'));
       await captureScreen('partly-refunded');

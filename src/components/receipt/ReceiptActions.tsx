@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Printer from 'lucide-react-native/icons/printer';
-import { View } from 'react-native';
 
 import { useLocalization } from '@/i18n/useLocalization';
 import { buildReceipt } from '@/services/receipts/buildReceipt';
@@ -10,8 +9,8 @@ import { getPaperWidth } from '@/services/receipts/receiptSettings';
 import { renderReceiptText } from '@/services/receipts/renderReceiptText';
 import type { SaleDetail } from '@/services/sales/getSaleDetail';
 import { Button } from '@/ui/Button';
-import { layoutStyles } from '@/ui/layoutStyles';
 
+import { ButtonRow } from '../ButtonRow';
 import { useBusiness, useDependencies, useServiceContext } from '../contexts';
 
 export function ReceiptActions({ sale }: { sale: SaleDetail }) {
@@ -30,22 +29,15 @@ export function ReceiptActions({ sale }: { sale: SaleDetail }) {
 
   return (
     <>
-      <View style={layoutStyles.columns}>
+      <ButtonRow>
         <Button
           icon={Printer}
           label={t('sales.print')}
           variant="secondary"
-          style={layoutStyles.fill}
           onPress={async () => printer.openPrintDialog(await createPrintJob())}
         />
-        <Button
-          icon={FileText}
-          label={t('sales.sharePdf')}
-          variant="secondary"
-          style={layoutStyles.fill}
-          onPress={sharePdf}
-        />
-      </View>
+        <Button icon={FileText} label={t('sales.sharePdf')} variant="secondary" onPress={sharePdf} />
+      </ButtonRow>
       <Button
         icon={MessageSquareText}
         label={t('sales.shareText')}

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/ButtonRow';
 import { ReceiptSheet } from '@/components/receipt/ReceiptSheet';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { SaleDetail } from '@/services/sales/getSaleDetail';
 import { Button } from '@/ui/Button';
-import { layoutStyles } from '@/ui/layoutStyles';
 
 export function SaleActions({ sale }: { sale: SaleDetail }) {
   const { t } = useLocalization();
@@ -17,23 +16,17 @@ export function SaleActions({ sale }: { sale: SaleDetail }) {
   const [isReceiptOpen, setIsReceiptOpen] = useState(false);
   return (
     <ScreenFooter>
-      <View style={layoutStyles.columns}>
+      <ButtonRow>
         {sale.refundableLines.length > 0 && (
           <Button
             icon={Undo2}
             label={t('sales.refund.action')}
             variant="secondary"
-            style={layoutStyles.fill}
             onPress={() => navigation.navigate('Refund', { saleId: sale.id })}
           />
         )}
-        <Button
-          icon={ReceiptText}
-          label={t('sales.receipt')}
-          style={layoutStyles.fill}
-          onPress={() => setIsReceiptOpen(true)}
-        />
-      </View>
+        <Button icon={ReceiptText} label={t('sales.receipt')} onPress={() => setIsReceiptOpen(true)} />
+      </ButtonRow>
       {isReceiptOpen && <ReceiptSheet saleId={sale.id} onClose={() => setIsReceiptOpen(false)} />}
     </ScreenFooter>
   );

@@ -1,14 +1,13 @@
 import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/ButtonRow';
 import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ShiftSummary } from '@/services/shifts/getShiftSummary';
 import type { CashMovementType } from '@/services/shifts/recordCashMovement';
 import { Button } from '@/ui/Button';
-import { layoutStyles } from '@/ui/layoutStyles';
 import { ScrollContent } from '@/ui/ScrollContent';
 
 import { CashBreakdown } from './CashBreakdown';
@@ -29,18 +28,17 @@ export function OpenShiftContent({ summary }: { summary: ShiftSummary }) {
       <HeadlineAmount label={t('shift.expectedInDrawer')} amount={summary.expectedCash}>
         <OpenSinceBadge openedAt={summary.openedAt} />
       </HeadlineAmount>
-      <View style={layoutStyles.columns}>
+      <ButtonRow>
         {MOVEMENT_BUTTONS.map(({ type, icon }) => (
           <Button
             key={type}
             icon={icon}
             label={t(`shift.${type}`)}
             variant="secondary"
-            style={layoutStyles.fill}
             onPress={() => setMovementType(type)}
           />
         ))}
-      </View>
+      </ButtonRow>
       <CashBreakdown summary={summary} />
       <SalesBreakdown summary={summary} />
       {movementType && (

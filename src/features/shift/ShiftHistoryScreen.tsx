@@ -20,7 +20,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
   const getDeviceName = useShiftDeviceName();
 
   function renderShift(shift: ShiftListRow) {
-    const title = upperFirst(formatDatePattern(shift.openedAt, 'EEE d MMM'));
+    const title = upperFirst(formatDatePattern(shift.openedAt, 'EEEE d MMM'));
     const timeRange = compact([shift.openedAt, shift.closedAt]).map(formatTime).join(' – ');
     const subtitle = compact([timeRange, getDeviceName(shift)]).join(' · ');
     const badge = describeShiftStatus(shift, t);

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import FileText from 'lucide-react-native/icons/file-text';
-import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/ButtonRow';
 import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import type { ScreenProps } from '@/components/navigation/Routes';
@@ -11,7 +11,6 @@ import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { useLocalization } from '@/i18n/useLocalization';
 import { getShiftSummary } from '@/services/shifts/getShiftSummary';
 import { Button } from '@/ui/Button';
-import { layoutStyles } from '@/ui/layoutStyles';
 
 import { ShiftSummaryContent } from './ShiftSummaryContent';
 import { ShiftClosedNotice } from './ShiftClosedNotice';
@@ -29,22 +28,15 @@ export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSumm
           <>
             <ShiftSummaryContent summary={summary} notice={isJustClosed && <ShiftClosedNotice />} />
             <ScreenFooter>
-              <View style={layoutStyles.columns}>
+              <ButtonRow>
                 <Button
                   icon={FileText}
                   label={t('shift.exportPdf')}
                   variant={isJustClosed ? 'secondary' : 'primary'}
-                  style={layoutStyles.fill}
                   onPress={() => shareShiftSummary(shiftId)}
                 />
-                {isJustClosed && (
-                  <Button
-                    label={t('common.done')}
-                    style={layoutStyles.fill}
-                    onPress={() => navigation.goBack()}
-                  />
-                )}
-              </View>
+                {isJustClosed && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+              </ButtonRow>
             </ScreenFooter>
           </>
         )}
