@@ -14,9 +14,18 @@ async function openStockMenuItem(app: PreviewApp, label: string) {
   await app.pressButton(label);
 }
 
+function waitUntilHidden(app: PreviewApp, buttonLabel: string) {
+  return app.getControl('button', buttonLabel).waitFor({ state: 'hidden' });
+}
+
+async function submitSheet(app: PreviewApp, buttonLabel: string) {
+  await app.pressButton(buttonLabel);
+  await waitUntilHidden(app, buttonLabel);
+}
+
 async function scanItems(app: PreviewApp, ...itemNames: (keyof typeof ITEM_NUMBERS)[]) {
   // The scanner is paused until the previous sheet has closed.
-  await app.getControl('button', app.t('common.close')).waitFor({ state: 'hidden' });
+  await waitUntilHidden(app, app.t('common.close'));
   for (const itemName of itemNames) await app.scanCode(createDemoBarcode(ITEM_NUMBERS[itemName]));
 }
 
@@ -30,8 +39,8 @@ const receiveDelivery: Scenario['run'] = async (app, captureScreen) => {
   await scanItems(app, 'unknown');
   await app.typeText(app.t('common.name'), app.selectName('Lemonade|Limonata|Limonada|عصير ليمون'));
   await app.typeOnKeypad('2');
-  await app.pressButton(app.t('common.save'));
-  await app.pressButton(app.t('common.done'));
+  await submitSheet(app, app.t('common.save'));
+  await submitSheet(app, app.t('common.done'));
   await scanItems(app, 'cherries', 'cola', 'milk');
   await app.pressButton(app.selectName(MILK_NAMES));
   await app.typeOnKeypad('6');
@@ -41,14 +50,14 @@ const receiveDelivery: Scenario['run'] = async (app, captureScreen) => {
   await app.pressButton(app.t('common.nextMonth'));
   await app.pressButton(/^15 /);
   await captureScreen('line');
-  await app.pressButton(app.t('common.done'));
+  await submitSheet(app, app.t('common.done'));
   await captureScreen('lines');
   await openConfirmation(app);
   await app.selectOption(app.t('purchasing.methods.credit'));
   await app.pressButton(app.t('customers.supplier.label'));
   await app.pressButton(app.t('customers.supplier.new'));
   await app.typeText(app.t('common.name'), app.selectName(SUPPLIER_NAMES));
-  await app.pressButton(app.t('common.save'));
+  await submitSheet(app, app.t('common.save'));
   await captureScreen('confirm');
   await app.pressButton(app.t('purchasing.delivery.confirm'));
   await app.getControl('heading', app.t('common.documentTypes.delivery')).waitFor();
@@ -75,7 +84,7 @@ const editReorderList: Scenario['run'] = async (app, captureScreen) => {
   await captureScreen('list');
   await app.pressButton(app.selectName('Cola 330 ml|Kola 330 ml|Cola 330 ml|كولا'));
   await captureScreen('quantity');
-  await app.pressButton(app.t('purchasing.reorder.skip'));
+  await submitSheet(app, app.t('purchasing.reorder.skip'));
   await app.pressButton(app.t('purchasing.reorder.share'));
   await captureScreen('share');
 };
@@ -92,7 +101,7 @@ const countStock: Scenario['run'] = async (app, captureScreen) => {
   await app.selectOption(app.t('purchasing.count.addMore'));
   await app.typeOnKeypad('2');
   await captureScreen('quantity');
-  await app.pressButton(app.t('common.done'));
+  await submitSheet(app, app.t('common.done'));
   await captureScreen('counted');
   await app.pressButton(app.t('purchasing.hideCamera'));
   await app.page.getByRole('radio', { checked: false }).click();

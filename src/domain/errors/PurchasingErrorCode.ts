@@ -1,1 +1,2 @@
-export type PurchasingErrorCode = 'supplierRequired' | 'countedProductUntracked' | 'productOutsideCount';
+export type PurchasingErrorCode =
+  'supplierRequired' | 'lineProductArchived' | 'countedProductUntracked' | 'productOutsideCount';

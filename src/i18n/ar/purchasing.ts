@@ -61,7 +61,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     uncountedNotice_few: '{{count, integer}} أصناف لم تُجرد وتبقى كما هي.',
     uncountedNotice_many: '{{count, integer}} صنفًا لم تُجرد وتبقى كما هي.',
     uncountedNotice_other: '{{count, integer}} صنف لم تُجرد وتبقى كما هي.',
-    comparison: 'المعدود {{counted}} من {{expected}}',
+    comparison: 'المعدود {{counted}}، المتوقع {{expected}}',
     differences: 'الفروق',
     allMatch: 'كل ما جردته مطابق',
     confirm: 'تحديث المخزون',
@@ -195,5 +195,6 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     supplierRequired: 'اختر مورّدًا للشراء على الحساب.',
     countedProductUntracked: 'لا يمكن جرد {{productName}} لأن مخزونه غير متتبَّع.',
     productOutsideCount: '{{productName}} ليس ضمن الفئة التي تجردها.',
+    lineProductArchived: 'تم حذف {{productName}}. أزل سطره أولًا.',
   },
 };

@@ -56,7 +56,7 @@ export const purchasing = {
     noDifference: 'No difference',
     uncountedNotice_one: '{{count}} product was not counted and stays as it is.',
     uncountedNotice_other: '{{count, integer}} products were not counted and stay as they are.',
-    comparison: 'Counted {{counted}} of {{expected}}',
+    comparison: 'Counted {{counted}}, expected {{expected}}',
     differences: 'Differences',
     allMatch: 'Everything you counted matches',
     confirm: 'Update stock',
@@ -163,5 +163,6 @@ export const purchasing = {
     supplierRequired: 'Choose a supplier to buy on account.',
     countedProductUntracked: '{{productName}} has no stock to count, because its stock is not tracked.',
     productOutsideCount: '{{productName}} is not in the category you are counting.',
+    lineProductArchived: '{{productName}} was deleted. Remove its line first.',
   },
 };

@@ -61,7 +61,7 @@ export const purchasing: Translation<typeof source, 'es'> = {
     uncountedNotice_one: '{{count}} producto no se contó y queda como está.',
     uncountedNotice_many: '{{count, integer}} productos no se contaron y quedan como están.',
     uncountedNotice_other: '{{count, integer}} productos no se contaron y quedan como están.',
-    comparison: 'Contado: {{counted}} de {{expected}}',
+    comparison: 'Contado {{counted}}, esperado {{expected}}',
     differences: 'Diferencias',
     allMatch: 'Todo lo que contaste coincide',
     confirm: 'Actualizar inventario',
@@ -174,5 +174,6 @@ export const purchasing: Translation<typeof source, 'es'> = {
     supplierRequired: 'Elige un proveedor para comprar a crédito.',
     countedProductUntracked: '{{productName}} no lleva control de existencias y no se puede contar.',
     productOutsideCount: '{{productName}} no está en la categoría que estás contando.',
+    lineProductArchived: '{{productName}} se eliminó. Quita antes su línea.',
   },
 };

@@ -165,5 +165,6 @@ export const purchasing: Translation<typeof source, 'tr'> = {
     supplierRequired: 'Vadeli alım için toptancı seçin.',
     countedProductUntracked: '{{productName}} için stok takibi kapalı, sayılamaz.',
     productOutsideCount: '{{productName}} saydığınız kategoride değil.',
+    lineProductArchived: '{{productName}} silinmiş. Önce satırını kaldırın.',
   },
 };

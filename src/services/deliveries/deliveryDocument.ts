@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { DocumentRows } from '@/database/schema/documentTables';
 import { DELIVERY_ACCOUNTS, priceDeliveryLine } from '@/domain/deliveryPricing';
+import { DomainError } from '@/domain/errors/DomainError';
 import { signedAmountSchema } from '@/domain/inputSchemas';
 import { creditAccount, debitAccount } from '@/domain/ledger';
 import { parseInput } from '@/domain/parseInput';
@@ -39,7 +40,9 @@ export async function loadPricedLines(
   const productIds = fields.lines.map((line) => line.productId);
   const stock = await StockMovementBuilder.load(context, productIds);
   const lines = fields.lines.map((line) => {
-    const { costPrice, vatRateBasisPoints, tracksStock } = stock.getProductStock(line.productId).product;
+    const { product } = stock.getProductStock(line.productId);
+    if (product.isArchived) throw new DomainError('lineProductArchived', { productName: product.name });
+    const { costPrice, vatRateBasisPoints, tracksStock } = product;
     const amounts = priceDeliveryLine({ ...line, costPrice, vatRateBasisPoints }, fields.isVatIncluded);
     return { ...line, ...amounts, vatRateBasisPoints, tracksStock };
   });

@@ -3,6 +3,7 @@ import { getAccountBalances } from '@test/support/getAccountBalances';
 import { getStockState } from '@test/support/getStockState';
 
 import { recordDelivery } from './recordDelivery';
+import { archiveProduct } from '../catalog/archiveProduct';
 import { createProduct } from '../catalog/createProduct';
 import { writeLocalValue } from '../localValues';
 import { getParty, getPartyKey } from '../parties/getParty';
@@ -130,6 +131,15 @@ test('rejects a total past the amount limit', async () => {
   });
 
   await expect(result).rejects.toMatchObject({ code: 'numberTooLarge' });
+});
+
+test('rejects an archived product', async () => {
+  const { context, productId, line } = await createShop();
+  await archiveProduct(context, { productId });
+
+  const result = recordDelivery(context, { lines: [line] });
+
+  await expect(result).rejects.toMatchObject({ code: 'lineProductArchived' });
 });
 
 test('rejects the staff role', async () => {

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useCommand } from '@/components/data/useCommand';
-import type { Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
-import type { ProductSummary } from '@/services/catalog/productSummary';
 import { removeCountedQuantity, setCountedQuantity } from '@/services/stockCounts/countedQuantity';
 import { IconButton } from '@/ui/IconButton';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
@@ -13,11 +11,7 @@ import { layoutStyles } from '@/ui/layoutStyles';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
-export interface CountSelection {
-  product: ProductSummary;
-  /** Null if the product has not been counted. */
-  countedQuantity: Quantity | null;
-}
+import type { CountSelection } from './useCountSelection';
 
 export function CountQuantitySheet({
   product,

@@ -1,33 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useServiceContext } from '@/components/contexts';
 import { useCommand } from '@/components/data/useCommand';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useLocalization } from '@/i18n/useLocalization';
-import type { ProductSummary } from '@/services/catalog/productSummary';
-import { addCountedQuantity, findCountedQuantity } from '@/services/stockCounts/countedQuantity';
+import { addCountedQuantity } from '@/services/stockCounts/countedQuantity';
 import type { StockCountProgress } from '@/services/stockCounts/stockCountProgress';
 import { Button } from '@/ui/Button';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
 import { CountedProductList } from './CountedProductList';
-import { CountQuantitySheet, type CountSelection } from './CountQuantitySheet';
+import { CountQuantitySheet } from './CountQuantitySheet';
 import { UncountedProductList } from './UncountedProductList';
+import { useCountSelection } from './useCountSelection';
 import { ProductEntry } from '../entry/ProductEntry';
 
 export function StockCountEditor({ progress }: { progress: StockCountProgress }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const context = useServiceContext();
   const addQuantity = useCommand(addCountedQuantity);
   const [isCountedListVisible, setIsCountedListVisible] = useState(true);
-  const [selection, setSelection] = useState<CountSelection | null>(null);
-
-  async function selectProduct(product: ProductSummary) {
-    setSelection({ product, countedQuantity: await findCountedQuantity(context, { productId: product.id }) });
-  }
+  const { selection, selectProduct, clearSelection } = useCountSelection();
 
   return (
     <>
@@ -68,7 +62,7 @@ export function StockCountEditor({ progress }: { progress: StockCountProgress })
           </ScreenFooter>
         )}
       </ProductEntry>
-      {selection && <CountQuantitySheet {...selection} onClose={() => setSelection(null)} />}
+      {selection && <CountQuantitySheet {...selection} onClose={clearSelection} />}
     </>
   );
 }

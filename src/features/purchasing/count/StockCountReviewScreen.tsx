@@ -17,13 +17,21 @@ import { ListRow } from '@/ui/ListRow';
 import { StatusMessage } from '@/ui/StatusMessage';
 import { useToast } from '@/ui/useToast';
 
+import { CountQuantitySheet } from './CountQuantitySheet';
 import { DifferenceBadge } from './DifferenceBadge';
 import { StockCountSummary } from './StockCountSummary';
+import { useCountSelection } from './useCountSelection';
 
 /** This screen and StockCount. */
 const COUNT_SCREEN_DEPTH = 2;
 
-function DifferenceRow({ product }: { product: StockCountReview['differences'][number] }) {
+function DifferenceRow({
+  product,
+  onPress,
+}: {
+  product: StockCountReview['differences'][number];
+  onPress: () => unknown;
+}) {
   const { t, formatQuantity, formatSignedMoney } = useLocalization();
   return (
     <ListRow
@@ -35,6 +43,7 @@ function DifferenceRow({ product }: { product: StockCountReview['differences'][n
       })}
       value={formatSignedMoney(product.valueDifference)}
       detail={<DifferenceBadge product={product} />}
+      onPress={onPress}
     />
   );
 }
@@ -45,6 +54,7 @@ export function StockCountReviewScreen({ navigation }: ScreenProps<'StockCountRe
   const showToast = useToast();
   const reviewQuery = useServiceQuery(reviewStockCount);
   const postDraft = useCommand(postStockCountDraft);
+  const { selection, selectProduct, clearSelection } = useCountSelection();
 
   async function postCount() {
     await postDraft();
@@ -67,12 +77,16 @@ export function StockCountReviewScreen({ navigation }: ScreenProps<'StockCountRe
                 emptyState={
                   <StatusMessage icon={CircleCheck} tone="green" title={t('purchasing.count.allMatch')} />
                 }
-                renderRow={(product) => <DifferenceRow product={product} />}
+                renderRow={(product) => (
+                  <DifferenceRow product={product} onPress={() => selectProduct(product)} />
+                )}
               />
               <ScreenFooter>
                 <Button
                   label={t('purchasing.count.confirm')}
-                  disabled={reviewQuery.isFetching}
+                  disabled={
+                    reviewQuery.isFetching || review.differences.length + review.matchingProductCount === 0
+                  }
                   onPress={postCount}
                 />
               </ScreenFooter>
@@ -80,6 +94,7 @@ export function StockCountReviewScreen({ navigation }: ScreenProps<'StockCountRe
           )
         }
       </QueryView>
+      {selection && <CountQuantitySheet {...selection} onClose={clearSelection} />}
     </Screen>
   );
 }

@@ -34,13 +34,21 @@ export function DeliveryConfirmSheet({ documentType, draft, onConfirm, onClose }
   const isShiftClosed = useIsShiftClosed();
   const [isEditingNote, setIsEditingNote] = useState(false);
   const isReturn = documentType === 'supplierReturn';
+  const needsShift = draft.method === 'cash' && isShiftClosed;
+  const needsSupplier = draft.method === 'credit' && draft.supplierId === null;
   const total = draft.netTotal + draft.vatTotal;
 
   return (
     <Sheet
       title={t(`purchasing.${documentType}.title`)}
       onClose={onClose}
-      footer={<Button label={t(`purchasing.${documentType}.confirm`)} onPress={onConfirm} />}
+      footer={
+        <Button
+          label={t(`purchasing.${documentType}.confirm`)}
+          disabled={needsShift || needsSupplier}
+          onPress={onConfirm}
+        />
+      }
     >
       <DeliveryTotal delivery={draft} />
       {draft.uncostedLineCount > 0 && (
@@ -54,9 +62,10 @@ export function DeliveryConfirmSheet({ documentType, draft, onConfirm, onClose }
             value={draft.method}
             onChange={(method) => updateDraft({ draftId, method })}
           />
-          {draft.method === 'cash' && isShiftClosed && <ShiftRequiredNotice />}
+          {needsShift && <ShiftRequiredNotice />}
           <SupplierField
             value={draft.supplierId}
+            error={needsSupplier ? t('errors.supplierRequired') : undefined}
             onChange={(supplierId) => updateDraft({ draftId, supplierId })}
           />
         </>

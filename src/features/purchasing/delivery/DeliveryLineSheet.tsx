@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { View } from 'react-native';
 
 import { useCommand } from '@/components/data/useCommand';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -8,7 +9,9 @@ import { removeDeliveryDraftLine, type DeliveryDraftLine } from '@/services/deli
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipRow } from '@/ui/ChipRow';
+import { IconButton } from '@/ui/IconButton';
 import { Keypad } from '@/ui/keypad/Keypad';
+import { layoutStyles } from '@/ui/layoutStyles';
 import { Sheet } from '@/ui/sheets/Sheet';
 
 import { ExpiryDateChip } from './ExpiryDateChip';
@@ -49,7 +52,17 @@ export function DeliveryLineSheet({ initialLine, terms, onSave, onClose }: Deliv
       footer={
         <>
           <Keypad input={editor.keypadInput} />
-          <Button label={t('common.done')} disabled={editor.line.quantity === 0} onPress={saveLine} />
+          <View style={layoutStyles.row}>
+            {id !== undefined && (
+              <IconButton icon={Trash} label={t('common.remove')} onPress={() => removeLine(id)} />
+            )}
+            <Button
+              label={t('common.done')}
+              disabled={editor.line.quantity === 0}
+              onPress={saveLine}
+              style={layoutStyles.fill}
+            />
+          </View>
         </>
       }
     >
@@ -65,7 +78,6 @@ export function DeliveryLineSheet({ initialLine, terms, onSave, onClose }: Deliv
         {product.tracksStock === 1 && (
           <ExpiryDateChip value={editor.line.expiryDate} onChange={editor.setExpiryDate} />
         )}
-        {id !== undefined && <Chip icon={Trash} label={t('common.remove')} onPress={() => removeLine(id)} />}
       </ChipRow>
     </Sheet>
   );

@@ -17,18 +17,16 @@ import { SearchField } from '@/ui/fields/SearchField';
 import { IconButton } from '@/ui/IconButton';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
-import { CatalogPromptSheet, type CatalogPrompt } from './CatalogPromptSheet';
+import { buildCreationPrompt, CatalogPromptSheet, type CatalogPrompt } from './CatalogPromptSheet';
 import { useProductScans, type ProductScanOptions } from './useProductScans';
 
 interface ProductEntryProps extends ProductScanOptions {
-  /** Ignores scans while a sheet covers the camera. */
-  isPaused: boolean;
   /** Replaced by the results while a query is typed. */
   children: ReactNode;
 }
 
 /** The search field and continuous scanner above the lines of a delivery, a return or a count. */
-export function ProductEntry({ isPaused, children, ...scanOptions }: ProductEntryProps) {
+export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
   const { t } = useLocalization();
   const reportError = use(ErrorReporterContext);
   const isScreenFocused = use(ScreenFocusContext);
@@ -38,7 +36,7 @@ export function ProductEntry({ isPaused, children, ...scanOptions }: ProductEntr
   const [prompt, setPrompt] = useState<CatalogPrompt | null>(null);
   const { caption, handleScan } = useProductScans(scanOptions, setPrompt);
   const isCameraVisible = isCameraEnabled && query === '';
-  const isSheetOpen = isPaused || prompt !== null;
+  const isSheetOpen = scanOptions.isPaused || prompt !== null;
   useWakeLock(isScreenFocused && isCameraVisible);
 
   function closeSearch() {
@@ -68,7 +66,7 @@ export function ProductEntry({ isPaused, children, ...scanOptions }: ProductEntr
     <Button
       icon={Plus}
       label={t('sell.createProduct')}
-      onPress={() => setPrompt({ type: 'create', initialName: query.trim() })}
+      onPress={() => setPrompt(buildCreationPrompt(query))}
     />
   );
 

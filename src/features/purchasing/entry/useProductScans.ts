@@ -12,6 +12,8 @@ import type { CatalogPrompt } from './CatalogPromptSheet';
 
 export interface ProductScanOptions {
   canCreateProduct: boolean;
+  /** True while one of the caller's sheets covers the camera. */
+  isPaused: boolean;
   /** Adds a scanned unit or pack, and resolves to the product's new quantity. */
   onAddQuantity: (input: { productId: string; quantity: Quantity }) => Promise<Quantity>;
   /** Asks for the quantity of a product that was searched, created, or is sold by weight or volume. */
@@ -20,13 +22,15 @@ export interface ProductScanOptions {
 
 /** Resolves each scanned code to a quantity, a request for a quantity, or a catalog prompt. */
 export function useProductScans(
-  { canCreateProduct, onAddQuantity, onSelectProduct }: ProductScanOptions,
+  { canCreateProduct, isPaused, onAddQuantity, onSelectProduct }: ProductScanOptions,
   onPrompt: (prompt: CatalogPrompt) => void,
 ) {
   const { t, formatQuantity } = useLocalization();
   const context = useServiceContext();
   const { haptics } = useDependencies();
   const [caption, setCaption] = useState<CameraCaptionProps | null>(null);
+  // The sheet may change the quantity that caption states.
+  if (isPaused && caption) setCaption(null);
   useAnnouncement(caption?.message ?? null);
 
   function handleUnknownCode(barcode: string) {
