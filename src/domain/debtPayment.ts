@@ -8,7 +8,7 @@ interface TenderedPayment {
   tendered: Money;
 }
 
-/** Splits tendered into the payment and the change. Only a customer's cash gets change; any other excess remains in amount. */
+/** Only a customer's cash gets change. Any other excess over debt remains in amount, which is then refused. */
 export function splitTenderedAmount({ partyType, method, debt, tendered }: TenderedPayment): {
   amount: Money;
   change: Money;

@@ -1,4 +1,4 @@
-/** A party has a balance with the shop. A positive balance is a debt: the customer's, or the shop's to the supplier. */
+/** A party's positive balance is a debt: the customer's to the shop, or the shop's to the supplier. */
 export type PartyType = 'customer' | 'supplier';
 
 export interface PartyKey {

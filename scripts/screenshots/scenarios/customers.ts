@@ -26,6 +26,7 @@ export const scenarios: Scenario[] = [
     async run(app, captureScreen) {
       const { t } = app;
       await app.openTab('Customers');
+      await app.getControl('button', app.selectName(DEMO_CUSTOMER_NAMES)).waitFor();
       await captureScreen('list');
       await app.typeText(t('customers.search'), 'zzz');
       await captureScreen('no-results');

@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit/math';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import { TINTS } from '@/domain/appearance';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
@@ -9,25 +10,30 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import type { Tone } from '@/ui/theme';
 
+import { useCurrentDate } from '../contexts';
 import { useBalanceStatus } from './useBalanceStatus';
 
+/** Names with the same initial share a tint. */
 function selectTint(name: string): Tone {
-  const nameHash = sumBy([...name], (character) => character.charCodeAt(0));
-  return TINTS[nameHash % TINTS.length] ?? 'neutral';
+  return TINTS[name.charCodeAt(0) % TINTS.length] ?? 'neutral';
 }
 
 export function PartyRow({ party, onPress }: { party: PartyListItem; onPress: () => unknown }) {
-  const { t, formatShortDate } = useLocalization();
+  const { t } = useLocalization();
+  const currentDate = useCurrentDate();
   const { label, amountText, color, badge } = useBalanceStatus(party);
-  const subtitle =
-    party.debtStartedAt === null
-      ? party.phone && isolateLeftToRight(party.phone)
-      : t('customers.owedSince', { date: formatShortDate(party.debtStartedAt) });
+
+  function formatSubtitle(): string {
+    if (party.debtStartedAt === null) return party.phone && isolateLeftToRight(party.phone);
+    const dayCount = differenceInCalendarDays(parseISO(currentDate), party.debtStartedAt);
+    return dayCount > 0 ? t('customers.debtAge.days', { count: dayCount }) : t('customers.debtAge.today');
+  }
+
   return (
     <ListRow
       leading={<IconTile name={party.name} tone={party.isArchived ? 'neutral' : selectTint(party.name)} />}
       title={party.name}
-      subtitle={subtitle}
+      subtitle={formatSubtitle()}
       value={amountText}
       valueColor={color}
       detail={badge && <Badge {...badge} />}

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { createProduct } from '@/services/catalog/createProduct';
 import { createCustomer } from '@/services/customers/createCustomer';
 import { recordCustomerPayment } from '@/services/customers/recordCustomerPayment';
 import { writeLocalValue } from '@/services/localValues';
@@ -15,6 +16,7 @@ import {
   typeText,
 } from '@test/support/appDriver';
 import { createTestPhone } from '@test/support/createTestPhone';
+import { sellProduct } from '@test/support/sellProduct';
 
 /** Opens a customer who owes €42.00, after arrangeData has run. */
 async function openCustomer(arrangeData = undefined) {
@@ -63,6 +65,18 @@ test('keeps the typed amount while a shift is opened for a cash payment', async 
   await pressButton('Record €10.00');
 
   expect(await screen.findByLabelText('Owes you: €32.00')).toBeOnTheScreen();
+});
+
+test('opens the lines of a sale from the history', async () => {
+  await openCustomer(async (context, customerId) => {
+    const product = await createProduct(context, { name: 'Olive oil', salePrice: 649 });
+    await openShift(context, { openingFloat: 0 });
+    await sellProduct(context, product, { method: 'credit', customerId });
+  });
+
+  await pressButton('Sale, 1 item');
+
+  expect(await screen.findByText('Olive oil')).toBeOnTheScreen();
 });
 
 test('reverses a payment from the history', async () => {
@@ -117,6 +131,25 @@ test('opens the dialer with the customer’s number', async () => {
   await pressButton('Call');
 
   expect(dependencies.links.openUrl).toHaveBeenCalledWith('tel:+447700900100');
+});
+
+test('explains a call that did not start', async () => {
+  const { dependencies } = await openCustomer();
+  dependencies.links.openUrl.mockRejectedValue(new Error('Unable to open URL'));
+
+  await pressButton('Call');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/can’t make calls/);
+});
+
+test('shares the statement as a PDF', async () => {
+  const { dependencies } = await openCustomer();
+
+  await pressButton('Statement');
+
+  await waitFor(() =>
+    expect(dependencies.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), 'application/pdf'),
+  );
 });
 
 test('shares a reminder with the shop’s name and the balance', async () => {

@@ -4,7 +4,6 @@ import type { Translation } from '../Translation';
 export const customers: Translation<typeof source, 'ar'> = {
   search: 'الاسم أو رقم الهاتف',
   phone: 'رقم الهاتف',
-  owedSince: 'مستحق منذ {{date}}',
   nothingOwed: 'لا يوجد دين',
   overLimit: 'تجاوز الحد',
   customer: {
@@ -16,7 +15,7 @@ export const customers: Translation<typeof source, 'ar'> = {
     add: 'إضافة عميل',
     edit: 'تعديل العميل',
     import: 'استيراد من جدول بيانات',
-    emptyTitle: 'دفتر ديونك',
+    emptyTitle: 'دفتر الديون',
     emptyMessage: 'أضف من يشترون بالآجل لتعرف دائمًا ما على كل واحد منهم.',
     debtTotal: 'إجمالي ما لك',
     debtCount_zero: 'على {{count, integer}} عميل',
@@ -147,6 +146,15 @@ export const customers: Translation<typeof source, 'ar'> = {
     statusWithBalance: 'في الأرشيف، ويبقى ظاهرًا حتى يصبح الرصيد صفرًا.',
     reactivate: 'استعادة',
     allArchived: 'الجميع في الأرشيف',
+  },
+  debtAge: {
+    today: 'منذ اليوم',
+    days_zero: 'منذ {{count, integer}} يوم',
+    days_one: 'منذ أمس',
+    days_two: 'منذ يومين',
+    days_few: 'منذ {{count, integer}} أيام',
+    days_many: 'منذ {{count, integer}} يومًا',
+    days_other: 'منذ {{count, integer}} يوم',
   },
   errors: {
     paymentExceedsBalance: 'المبلغ أكبر من الدين ({{debt, money}}).',

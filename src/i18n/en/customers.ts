@@ -1,7 +1,6 @@
 export const customers = {
   search: 'Name or phone',
   phone: 'Phone',
-  owedSince: 'Owed since {{date}}',
   nothingOwed: 'Nothing owed',
   overLimit: 'Over limit',
   customer: {
@@ -132,6 +131,11 @@ export const customers = {
     statusWithBalance: 'Archived, but listed until the balance is zero.',
     reactivate: 'Bring back',
     allArchived: 'Everyone is in the archive',
+  },
+  debtAge: {
+    today: 'Owed since today',
+    days_one: 'Owed for {{count}} day',
+    days_other: 'Owed for {{count, integer}} days',
   },
   errors: {
     paymentExceedsBalance: 'That is more than the {{debt, money}} owed.',

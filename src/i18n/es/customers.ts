@@ -4,7 +4,6 @@ import type { Translation } from '../Translation';
 export const customers: Translation<typeof source, 'es'> = {
   search: 'Nombre o teléfono',
   phone: 'Teléfono',
-  owedSince: 'Desde el {{date}}',
   nothingOwed: 'Sin deuda',
   overLimit: 'Supera el límite',
   customer: {
@@ -28,7 +27,7 @@ export const customers: Translation<typeof source, 'es'> = {
     emptyHistoryHint: 'Aquí verás las ventas fiadas y los pagos.',
     cashReversal: 'El mismo importe se resta del efectivo esperado en la caja.',
     remind: 'Recordar',
-    statement: 'Estado de cuenta',
+    statement: 'Extracto',
     reminderText:
       'Hola, {{customerName}}:\nUn recordatorio amistoso de {{businessName}}: a {{currentDate, date}}, tu cuenta tiene {{balance, money}} por pagar. Pasa cuando te venga bien. ¡Gracias!',
   },
@@ -114,7 +113,7 @@ export const customers: Translation<typeof source, 'es'> = {
     title: 'Anular pago',
     message: 'La deuda vuelve a subir {{amount, money}}.',
     submit: 'Anular {{amount, money}}',
-    ownerOnly: 'Solo el dueño puede anular un pago hecho fuera de este turno.',
+    ownerOnly: 'Solo el propietario puede anular un pago hecho fuera de este turno.',
   },
   correction: {
     title: 'Corregir saldo',
@@ -138,6 +137,12 @@ export const customers: Translation<typeof source, 'es'> = {
     statusWithBalance: 'Archivado, pero visible mientras tenga saldo.',
     reactivate: 'Recuperar',
     allArchived: 'Todos están archivados',
+  },
+  debtAge: {
+    today: 'Desde hoy',
+    days_one: 'Desde ayer',
+    days_many: 'Hace {{count, integer}} días',
+    days_other: 'Hace {{count, integer}} días',
   },
   errors: {
     paymentExceedsBalance: 'Supera la deuda de {{debt, money}}.',

@@ -4,7 +4,6 @@ import type { Translation } from '../Translation';
 export const customers: Translation<typeof source, 'tr'> = {
   search: 'Ad veya telefon',
   phone: 'Telefon',
-  owedSince: 'En eski borç: {{date}}',
   nothingOwed: 'Borç yok',
   overLimit: 'Limit aşıldı',
   customer: {
@@ -27,7 +26,7 @@ export const customers: Translation<typeof source, 'tr'> = {
     emptyHistoryHint: 'Veresiye satışlar ve tahsilatlar burada görünür.',
     cashReversal: 'Aynı tutar kasada olması gereken paradan düşülür.',
     remind: 'Hatırlat',
-    statement: 'Hesap dökümü',
+    statement: 'Döküm',
     reminderText:
       'Merhaba {{customerName}},\nKüçük bir hatırlatma: {{currentDate, date}} itibarıyla veresiye bakiyeniz {{balance, money}}. Uygun olduğunuzda uğrarsanız seviniriz. Teşekkürler!\n{{businessName}}',
   },
@@ -94,7 +93,7 @@ export const customers: Translation<typeof source, 'tr'> = {
       cash: 'Kasadan ödendi',
       transfer: 'Bankadan ödendi',
     },
-    reversed: 'Geri alındı',
+    reversed: 'İptal edildi',
     balanceAfter: 'Sonraki bakiye',
     date: 'Tarih',
   },
@@ -108,10 +107,10 @@ export const customers: Translation<typeof source, 'tr'> = {
     recordedWithChange: 'Ödeme kaydedildi. Para üstü {{change, money}}',
   },
   reversal: {
-    title: 'Ödemeyi geri al',
+    title: 'Ödemeyi iptal et',
     message: 'Borç yeniden {{amount, money}} artar.',
-    submit: '{{amount, money}} geri al',
-    ownerOnly: 'Bu vardiya dışındaki bir ödemeyi yalnızca işletme sahibi geri alabilir.',
+    submit: '{{amount, money}} iptal et',
+    ownerOnly: 'Bu vardiya dışındaki bir ödemeyi yalnızca işletme sahibi iptal edebilir.',
   },
   correction: {
     title: 'Bakiyeyi düzelt',
@@ -136,9 +135,14 @@ export const customers: Translation<typeof source, 'tr'> = {
     reactivate: 'Geri getir',
     allArchived: 'Herkes arşivde',
   },
+  debtAge: {
+    today: 'Bugünden beri',
+    days_one: '{{count, integer}} gündür',
+    days_other: '{{count, integer}} gündür',
+  },
   errors: {
     paymentExceedsBalance: 'Bu tutar borçtan ({{debt, money}}) fazla.',
-    paymentAlreadyReversed: 'Bu ödeme zaten geri alındı.',
+    paymentAlreadyReversed: 'Bu ödeme zaten iptal edildi.',
     documentNotPayment: 'Yalnızca ödemeler geri alınabilir.',
     writeOffExceedsBalance: 'Borç yalnızca {{debt, money}}',
     balanceUnchanged: 'Bakiye zaten bu tutarda',
