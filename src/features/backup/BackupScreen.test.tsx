@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { MILLISECONDS_PER_DAY } from '@/domain/calendarDate';
 import { countRecords } from '@/services/backup/archive/countRecords';
+import { listLocalCopies } from '@/services/backup/localCopies';
 import { createNodeFileSystem } from '@dev/node/createNodeFileSystem';
-import { openTab, pressButton, pressControl, renderApp } from '@test/support/appDriver';
+import { openTab, pressButton, pressControl, renderApp, typeOnKeypad } from '@test/support/appDriver';
 import { createEmptyPhone, createTestPhone } from '@test/support/createTestPhone';
 import { replaceContent } from '@test/support/editBackup';
 import { createBackup, createTradingPhone, restartPhone, restoreBackup } from '@test/support/restoreBackup';
@@ -58,6 +59,22 @@ test('enables automatic backups in a picked directory', async () => {
   await pressControl('switch', 'Automatic backup');
 
   expect(await screen.findByRole('switch', { name: /^Automatic backup/, checked: true })).toBeOnTheScreen();
+});
+
+test('takes a snapshot when a shift closes', async () => {
+  const phone = await createTradingPhone();
+  await renderApp(phone);
+  await pressButton(/^Shift since/);
+  await pressButton('Close shift');
+  await typeOnKeypad('101.19');
+  await pressButton('Continue');
+  await screen.findByRole('button', { name: 'Count again' });
+
+  await pressButton('Close shift');
+
+  await waitFor(async () =>
+    expect(await listLocalCopies(phone.dependencies)).toMatchObject([{ kind: 'snapshot' }]),
+  );
 });
 
 test('warns of newer sales before a restore', async () => {
