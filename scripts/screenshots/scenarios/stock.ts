@@ -3,6 +3,7 @@ import { createDemoBarcode } from '@dev/demo/demoCatalog';
 import type { PreviewApp } from '../../browser/PreviewApp';
 import type { Scenario } from '../Scenario';
 
+const APPLES = 'Apples|Elma|Manzanas|تفاح';
 const MILK = 'Milk 1 L|Süt 1 L|Leche 1 L|حليب 1 لتر';
 const MILK_BARCODE = createDemoBarcode(10);
 const LONG_NAME = [
@@ -81,7 +82,15 @@ export const scenarios: Scenario[] = [
       await app.pressButton(app.t('common.scanner.scan'));
       await captureScreen('scan');
       await app.scanCode(MILK_BARCODE);
+      await app.page.getByText(app.t('stock.reasons.writeOff'), { exact: true }).waitFor();
       await captureScreen('archived');
+      await app.setLocalValue('isStaffModeActive', true);
+      await app.restart();
+      await app.openTab('Stock');
+      await app.typeText(app.t('stock.search'), app.selectName(APPLES));
+      await app.pressButton(app.selectName(APPLES));
+      await app.getControl('button', app.t('stock.reasons.sale')).waitFor();
+      await captureScreen('staff');
     },
   },
   {

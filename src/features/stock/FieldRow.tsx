@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { layoutStyles } from '@/ui/layoutStyles';
 
-const MAXIMUM_COLUMN_FONT_SCALE = 1.3;
+const MINIMUM_TWO_COLUMN_WIDTH = 340;
 
-/** Places fields side by side, or below each other at a large text size. */
+/** Places fields side by side, or below each other on a narrow screen or at a large text size. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAXIMUM_COLUMN_FONT_SCALE) return children;
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MINIMUM_TWO_COLUMN_WIDTH) return children;
   return (
     <View style={layoutStyles.columns}>
       {Children.toArray(children)

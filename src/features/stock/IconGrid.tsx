@@ -35,5 +35,5 @@ export function IconGrid({ tint, value, onChange }: IconGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
   // Six or seven columns, either of which fills the last row.
-  cell: { flexGrow: 1, flexBasis: '14%', minWidth: 48 },
+  cell: { flexGrow: 1, flexBasis: '14%', minWidth: 48, alignItems: 'center' },
 });

@@ -7,7 +7,7 @@ import { createPage, PAGE_SIZE, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { buildSearchCondition } from './buildSearchCondition';
 import { selectProductSummaries, type ProductSummary } from './productSummary';
-import { buildStockFilterConditions } from '../stock/buildStockFilterConditions';
+import { buildStockFilterConditions, IS_ACTIVE_BY_PRIMARY_KEY } from '../stock/buildStockFilterConditions';
 
 type ProductCursor = Pick<ProductSummary, 'searchText' | 'id'>;
 
@@ -30,7 +30,7 @@ export async function listProducts(
     .selectFrom('product')
     .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
     .select('product.id')
-    .where('product.isArchived', '=', 0)
+    .where(filter === 'all' ? sql<SqlBool>`product.isArchived = 0` : IS_ACTIVE_BY_PRIMARY_KEY)
     .where(buildStockFilterConditions(getCurrentDate(clock))[filter]);
   if (query) productIds = productIds.where(await buildSearchCondition(database, query));
   if (categoryId) productIds = productIds.where('product.categoryId', '=', categoryId);

@@ -3,6 +3,12 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import { EXPIRY_WARNING_DAY_COUNT, type StockFilter } from '@/domain/stockStatus';
 
+/**
+ * The always-true range on id makes SQLite read product and stockLevel in primary key order. Through
+ * productBySearchText it would read both in random order, which is five times slower for a whole catalog.
+ */
+export const IS_ACTIVE_BY_PRIMARY_KEY = sql<SqlBool>`not product.isArchived and product.id > ''`;
+
 /** Returns the SQL form of getStockStatus and getExpiryStatus, over `product left join stockLevel`. */
 export function buildStockFilterConditions(
   currentDate: CalendarDate,

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { createProductFixture } from '@test/support/createProductFixture';
 import { sellProduct } from '@test/support/sellProduct';
 
@@ -70,4 +72,15 @@ test('counts only the products of categoryId', async () => {
   await createProduct(context, { name: 'Cola', salePrice: 95, categoryId });
 
   expect(await getStockFilterCounts(context, { categoryId })).toEqual({ ...NO_ALERTS, out: 1 });
+});
+
+test('reads product only through its primary key', async () => {
+  const { context } = await createProductFixture();
+  await getStockFilterCounts(context, {});
+  const statement = context.executedStatements.at(-1).replaceAll('?', "''");
+
+  const { rows } = await sql.raw(`explain query plan ${statement}`).execute(context.database);
+
+  const accessPaths = rows.flatMap((row) => /product USING (\w+ \w+)/.exec(row.detail)?.[1] ?? []);
+  expect(new Set(accessPaths)).toEqual(new Set(['PRIMARY KEY']));
 });

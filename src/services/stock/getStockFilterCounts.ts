@@ -1,25 +1,31 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
-import { STOCK_FILTERS, type StockFilter } from '@/domain/stockStatus';
+import type { StockFilter } from '@/domain/stockStatus';
 
-import { buildStockFilterConditions } from './buildStockFilterConditions';
+import { buildStockFilterConditions, IS_ACTIVE_BY_PRIMARY_KEY } from './buildStockFilterConditions';
 import { getCurrentDate } from '../getCurrentDate';
 import type { ServiceContext } from '../ServiceContext';
 
-/** Counts the active products that match each filter, in one pass over the catalog or over one category. */
+/** Counts the active products that match each filter, in the whole catalog or in one category. */
 export function getStockFilterCounts(
   { database, clock }: ServiceContext,
   { categoryId }: { categoryId?: string | null },
 ): Promise<Record<StockFilter, number>> {
-  const conditions = buildStockFilterConditions(getCurrentDate(clock));
-  let counts = database
+  const { low, out, expiring, expired } = buildStockFilterConditions(getCurrentDate(clock));
+  let count = database
     .selectFrom('product')
     .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
-    .select(
-      STOCK_FILTERS.map((filter) => sql<number>`count(*) filter (where ${conditions[filter]})`.as(filter)),
-    )
-    // The unary plus disables productBySearchText, so that both tables are read in primary key order.
-    .where(sql<SqlBool>`+product.isArchived = 0`);
-  if (categoryId) counts = counts.where('product.categoryId', '=', categoryId);
-  return counts.executeTakeFirstOrThrow();
+    .select(({ fn }) => fn.countAll<number>().as('all'))
+    .where(IS_ACTIVE_BY_PRIMARY_KEY);
+  if (categoryId) count = count.where('product.categoryId', '=', categoryId);
+
+  // low and out share one pass over the catalog. The expiry subqueries read only the matching batches.
+  return count
+    .select([
+      sql<number>`count(*) filter (where ${low})`.as('low'),
+      sql<number>`count(*) filter (where ${out})`.as('out'),
+      sql<number>`${count.where(expiring)}`.as('expiring'),
+      sql<number>`${count.where(expired)}`.as('expired'),
+    ])
+    .executeTakeFirstOrThrow();
 }

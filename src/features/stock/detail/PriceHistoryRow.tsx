@@ -13,12 +13,12 @@ function selectIcon({ price, previousPrice }: PriceHistoryEntry) {
 }
 
 export function PriceHistoryRow({ entry }: { entry: PriceHistoryEntry }) {
-  const { t, formatMoney, formatRelativeDateTime } = useLocalization();
+  const { t, formatMoney, formatRelativeDate } = useLocalization();
   return (
     <ListRow
       leading={<IconTile icon={selectIcon(entry)} tone={entry.field === 'salePrice' ? 'green' : 'neutral'} />}
       title={t(`stock.fields.${entry.field}`)}
-      subtitle={formatRelativeDateTime(entry.changedAt)}
+      subtitle={formatRelativeDate(entry.changedAt)}
       value={formatMoney(entry.price)}
       detail={
         entry.previousPrice ? t('stock.history.previousPrice', { price: entry.previousPrice }) : undefined

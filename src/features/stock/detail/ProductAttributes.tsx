@@ -4,12 +4,16 @@ import { useIsOwner, useSession } from '@/components/contexts';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductDetail } from '@/services/catalog/getProductDetail';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { ValueRow } from '@/ui/ValueRow';
 
 import { describePack } from '../describePack';
+
+/** The screen header can truncate a longer name. */
+const MAXIMUM_HEADER_NAME_LENGTH = 30;
 
 export function ProductAttributes({ product }: { product: ProductDetail }) {
   const localization = useLocalization();
@@ -18,10 +22,11 @@ export function ProductAttributes({ product }: { product: ProductDetail }) {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const { isVatEnabled } = useSession();
-  const { categoryName, supplierId, supplierName, sku } = product;
+  const { name, categoryName, supplierId, supplierName, sku } = product;
 
   return (
     <RowGroup>
+      {name.length > MAXIMUM_HEADER_NAME_LENGTH && <ListRow title={name} />}
       {categoryName !== null && <ValueRow label={t('stock.fields.category')} value={categoryName} />}
       {isOwner && supplierId !== null && supplierName !== null && (
         <Touchable

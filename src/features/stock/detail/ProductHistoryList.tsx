@@ -1,12 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 
-import { PagedList } from '@/components/data/PagedList';
+import { loadNextPage } from '@/components/data/PagedList';
+import { QueryView } from '@/components/data/QueryView';
 import { usePagedQuery } from '@/components/data/useServiceQuery';
 import { useLocalization } from '@/i18n/useLocalization';
 import { listPriceHistory, type PriceHistoryEntry } from '@/services/catalog/listPriceHistory';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { listStockHistory, type StockHistoryEntry } from '@/services/stock/listStockHistory';
+import { CardList } from '@/ui/CardList';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { StatusMessage } from '@/ui/StatusMessage';
@@ -33,9 +35,11 @@ export function ProductHistoryList({ product, children }: ProductHistoryListProp
   };
 
   // One list shows both kinds, so that switching keeps the scroll position.
+  // Unlike PagedList, it shows children while the history is still loading.
   return (
-    <PagedList<StockHistoryEntry | PriceHistoryEntry>
-      query={queries[kind]}
+    <CardList<StockHistoryEntry | PriceHistoryEntry>
+      rows={queries[kind].data ?? []}
+      onEndReached={() => loadNextPage(queries[kind])}
       getRowKey={(entry) => ('documentId' in entry ? entry.documentId : String(entry.entryNumber))}
       renderRow={(entry) =>
         'documentId' in entry ? (
@@ -57,11 +61,15 @@ export function ProductHistoryList({ product, children }: ProductHistoryListProp
         </>
       }
       emptyState={
-        <StatusMessage
-          icon={Clock}
-          title={t('stock.history.emptyTitle')}
-          message={t(`stock.history.empty.${kind}`)}
-        />
+        <QueryView<unknown> query={queries[kind]}>
+          {() => (
+            <StatusMessage
+              icon={Clock}
+              title={t('stock.history.emptyTitle')}
+              message={t(`stock.history.empty.${kind}`)}
+            />
+          )}
+        </QueryView>
       }
     />
   );

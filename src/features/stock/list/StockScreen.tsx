@@ -5,12 +5,12 @@ import { useState } from 'react';
 
 import { AlertPermissionPrompt } from '@/components/alerts/AlertPermissionPrompt';
 import { useIsOwner } from '@/components/contexts';
+import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import type { ScreenProps } from '@/components/navigation/Routes';
 import { CategoryChips } from '@/components/product/CategoryChips';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
-import { QueryView } from '@/components/data/QueryView';
 import { useLocalization } from '@/i18n/useLocalization';
 import { getStockFilterCounts } from '@/services/stock/getStockFilterCounts';
 import { SearchField } from '@/ui/fields/SearchField';
