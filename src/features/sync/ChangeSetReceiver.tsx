@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDependencies } from '@/components/contexts';
 import { useCommand } from '@/components/data/useCommand';
@@ -43,7 +44,7 @@ export function ChangeSetReceiver({ onMerge, onSendFirst, onCancel }: ChangeSetR
   if (task.isRunning) return <TaskProgress label={t('sync.receive.merging')} task={task} />;
   if (!task.error || !attempt) return <TransferReceiver onReceive={(file) => mergeFile(file, [])} />;
   return (
-    <Card>
+    <Card style={styles.card}>
       <MergeFailure
         error={task.error}
         onConfirm={(code) => mergeFile(attempt.file, [...attempt.confirmedCodes, code])}
@@ -54,3 +55,5 @@ export function ChangeSetReceiver({ onMerge, onSendFirst, onCancel }: ChangeSetR
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

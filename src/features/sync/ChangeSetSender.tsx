@@ -1,7 +1,10 @@
+import { View } from 'react-native';
+
 import { TaskProgress } from '@/components/TaskProgress';
 import { TransferSender } from '@/components/transfer/TransferSender';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
 
 import type { OutgoingChangeSet } from './useOutgoingChangeSet';
 
@@ -19,13 +22,20 @@ export function ChangeSetSender({ recipientDeviceId, changeSet }: ChangeSetSende
   return (
     <>
       <TransferSender bytes={content.bytes} fileName={content.fileName} />
-      <Button
-        variant="text"
-        label={t(content.includesEverything ? 'sync.send.changesOnly' : 'sync.send.everything')}
-        onPress={() =>
-          prepareChangeSet({ recipientDeviceId, includesEverything: !content.includesEverything })
-        }
-      />
+      <View>
+        <Button
+          variant="text"
+          label={t(content.includesEverything ? 'sync.send.changesOnly' : 'sync.send.everything')}
+          onPress={() =>
+            prepareChangeSet({ recipientDeviceId, includesEverything: !content.includesEverything })
+          }
+        />
+        {!content.includesEverything && (
+          <Text variant="secondary" align="center">
+            {t('sync.send.everythingHint')}
+          </Text>
+        )}
+      </View>
     </>
   );
 }

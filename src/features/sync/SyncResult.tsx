@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOwner } from '@/components/contexts';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
@@ -25,13 +26,17 @@ export function SyncResult({ result }: { result: MergeResult }) {
   return (
     <>
       <ScrollContent>
-        <StatusMessage icon={CircleCheck} tone="green" title={title} />
-        <Card>
-          <Text variant="secondary">
-            {t('sync.result.receivedFrom', { name: formatDeviceName(result.sender, t) })}
-          </Text>
-          <Text variant="subtitle">{formatChangeCounts(result.changeCounts, t)}</Text>
-        </Card>
+        <View style={styles.summary}>
+          <StatusMessage icon={CircleCheck} tone="green" title={title} />
+          <Card>
+            <Text variant="secondary" align="center">
+              {t('sync.result.receivedFrom', { name: formatDeviceName(result.sender, t) })}
+            </Text>
+            <Text variant="subtitle" align="center">
+              {formatChangeCounts(result.changeCounts, t)}
+            </Text>
+          </Card>
+        </View>
         {isOwner && <ConflictList />}
       </ScrollContent>
       <ScreenFooter>
@@ -40,3 +45,5 @@ export function SyncResult({ result }: { result: MergeResult }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, justifyContent: 'center' } });

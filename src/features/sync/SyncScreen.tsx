@@ -8,6 +8,7 @@ import { listDevices } from '@/services/devices/listDevices';
 import type { MergeResult } from '@/services/sync/mergeChangeSet';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
+import { useIsShortScreen } from '@/ui/useIsShortScreen';
 
 import { ChangeSetReceiver } from './ChangeSetReceiver';
 import { ChangeSetSender } from './ChangeSetSender';
@@ -19,15 +20,23 @@ import { useOutgoingChangeSet } from './useOutgoingChangeSet';
 
 const STEP_COUNT = 2;
 
+interface SendStep {
+  name: 'send';
+  recipientDeviceId: string;
+  /** Set when this phone has already received. */
+  result?: MergeResult;
+}
+
 /** A sync is `send` then `receive`, or `receive` then `send`. */
 type SyncStep =
   | { name: 'start' }
-  | { name: 'send'; recipientDeviceId: string; result?: MergeResult }
-  | { name: 'receive'; hasSent: boolean }
+  | SendStep
+  | { name: 'receive'; previousStep?: SendStep }
   | { name: 'result'; result: MergeResult };
 
 function SyncSteps() {
   const { t } = useLocalization();
+  const isShortScreen = useIsShortScreen();
   const devicesQuery = useServiceQuery(listDevices);
   const changeSet = useOutgoingChangeSet();
   const [step, setStep] = useState<SyncStep>({ name: 'start' });
@@ -45,14 +54,16 @@ function SyncSteps() {
             <SyncStart
               devices={devices}
               onSend={startSending}
-              onReceive={() => setStep({ name: 'receive', hasSent: false })}
+              onReceive={() => setStep({ name: 'receive' })}
             />
           )}
         </QueryView>
       );
     case 'send': {
       const { result } = step;
-      const nextStep: SyncStep = result ? { name: 'result', result } : { name: 'receive', hasSent: true };
+      const nextStep: SyncStep = result
+        ? { name: 'result', result }
+        : { name: 'receive', previousStep: step };
       return (
         <StepLayout
           stepNumber={result ? 2 : 1}
@@ -67,7 +78,8 @@ function SyncSteps() {
             />
           }
         >
-          {result && (
+          {/* On a short screen the notice would push the QR code out of view. */}
+          {result && !isShortScreen && (
             <Notice
               tone="green"
               message={t('sync.send.received', { changes: formatChangeCounts(result.changeCounts, t) })}
@@ -77,19 +89,29 @@ function SyncSteps() {
         </StepLayout>
       );
     }
-    case 'receive':
+    case 'receive': {
+      const { previousStep } = step;
       return (
         <StepLayout
-          stepNumber={step.hasSent ? 2 : 1}
+          stepNumber={previousStep ? 2 : 1}
           stepCount={STEP_COUNT}
           title={t('sync.receive.title')}
           instructions={t(
-            step.hasSent ? 'sync.receive.secondInstructions' : 'sync.receive.firstInstructions',
+            previousStep ? 'sync.receive.secondInstructions' : 'sync.receive.firstInstructions',
           )}
+          footer={
+            previousStep && (
+              <Button
+                variant="text"
+                label={t('sync.receive.backToSending')}
+                onPress={() => setStep(previousStep)}
+              />
+            )
+          }
         >
           <ChangeSetReceiver
             onMerge={(result) =>
-              step.hasSent || result.sender.isArchived
+              previousStep || result.sender.isArchived
                 ? setStep({ name: 'result', result })
                 : startSending(result.sender.id, result)
             }
@@ -98,6 +120,7 @@ function SyncSteps() {
           />
         </StepLayout>
       );
+    }
     case 'result':
       return <SyncResult result={step.result} />;
   }

@@ -10,8 +10,8 @@ export const sync: Translation<typeof source, 'ar'> = {
   nothingNew: 'لا جديد',
   start: {
     title: 'حدّث الهاتفين معًا',
-    ownerAdvice: 'استقبل أولًا مبيعات الهاتف الآخر، ثم أرسل إليه الأسعار والمخزون. لا حاجة إلى الإنترنت.',
-    staffAdvice: 'أرسل أولًا مبيعات هذا الهاتف، ثم استقبل الأسعار والمخزون. لا حاجة إلى الإنترنت.',
+    ownerAdvice: 'استقبل أولًا مبيعات الهاتف الآخر، ثم أرسل إليه الأسعار والمخزون.',
+    staffAdvice: 'أرسل أولًا مبيعات هذا الهاتف، ثم استقبل الأسعار والمخزون.',
     emptyTitle: 'لا يوجد هاتف آخر بعد',
     emptyMessage: 'بعد انضمام هاتف الكاشير تصل مبيعاته إلى التقارير من هنا.',
     removedNotice: 'أزال صاحب المتجر هذا الهاتف. ما زال بإمكانك إرسال سجلاته إلى هاتفه.',
@@ -26,6 +26,7 @@ export const sync: Translation<typeof source, 'ar'> = {
     received: 'وصل: {{changes}}',
     everything: 'إرسال كل شيء',
     changesOnly: 'إرسال الجديد فقط',
+    everythingHint: 'لا يلزم إلا إذا طلبه الهاتف الآخر.',
   },
   receive: {
     title: 'استقبال التغييرات',
@@ -36,6 +37,7 @@ export const sync: Translation<typeof source, 'ar'> = {
     sendFirst: 'أرسل من هذا الهاتف أولًا',
     accept: 'قبول التغييرات',
     becomeStaff: 'اجعل هذا هاتف موظف',
+    backToSending: 'العودة إلى الإرسال',
   },
   confirmations: {
     mergeChangesOwner: 'نقل الإدارة إلى {{name}}؟',
@@ -159,6 +161,12 @@ export const sync: Translation<typeof source, 'ar'> = {
     installing: 'جارٍ تجهيز المتجر',
     failed: 'لم ينضم هذا الهاتف',
   },
+  changeCount_zero: '{{count, integer}} تغيير',
+  changeCount_one: 'تغيير واحد',
+  changeCount_two: 'تغييران',
+  changeCount_few: '{{count, integer}} تغييرات',
+  changeCount_many: '{{count, integer}} تغييرًا',
+  changeCount_other: '{{count, integer}} تغيير',
   errors: {
     mergeChangesOwner:
       'تمت استعادة نشاطك على ذلك الهاتف. إذا تابعت فسيصبح هو هاتف صاحب المتجر ويصبح هذا هاتف موظف. بعد ذلك أعد المزامنة لإرسال ما سُجّل هنا.',

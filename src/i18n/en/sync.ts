@@ -7,10 +7,8 @@ export const sync = {
   nothingNew: 'Nothing new',
   start: {
     title: 'Bring two phones up to date',
-    ownerAdvice:
-      'First receive the other phone’s sales, then send back prices and stock. No internet is needed.',
-    staffAdvice:
-      'First send this phone’s sales, then receive the new prices and stock. No internet is needed.',
+    ownerAdvice: 'First receive the other phone’s sales, then send back prices and stock.',
+    staffAdvice: 'First send this phone’s sales, then receive the new prices and stock.',
     emptyTitle: 'No other phone yet',
     emptyMessage: 'Once a cashier’s phone has joined, its sales reach the reports from here.',
     removedNotice: 'The owner removed this phone. You can still send its records to the owner’s phone.',
@@ -25,6 +23,7 @@ export const sync = {
     received: 'Received: {{changes}}',
     everything: 'Send everything',
     changesOnly: 'Send only what is new',
+    everythingHint: 'Needed only if the other phone asks for it.',
   },
   receive: {
     title: 'Receive changes',
@@ -35,6 +34,7 @@ export const sync = {
     sendFirst: 'Send from this phone first',
     accept: 'Accept changes',
     becomeStaff: 'Make this a staff phone',
+    backToSending: 'Back to sending',
   },
   confirmations: {
     mergeChangesOwner: 'Hand over to {{name}}?',
@@ -127,6 +127,8 @@ export const sync = {
     installing: 'Setting up the shop',
     failed: 'This phone has not joined',
   },
+  changeCount_one: '{{count}} change',
+  changeCount_other: '{{count, integer}} changes',
   errors: {
     mergeChangesOwner:
       'Your business was restored on that phone. If you continue, it becomes the owner’s phone and this one becomes a staff phone. Afterwards, sync again to send what was recorded here.',

@@ -10,10 +10,8 @@ export const sync: Translation<typeof source, 'es'> = {
   nothingNew: 'Nada nuevo',
   start: {
     title: 'Pon al día dos teléfonos',
-    ownerAdvice:
-      'Primero recibe las ventas del otro teléfono y luego envíale precios e inventario. Sin internet.',
-    staffAdvice:
-      'Primero envía las ventas de este teléfono y luego recibe precios e inventario. Sin internet.',
+    ownerAdvice: 'Primero recibe las ventas del otro teléfono y luego envíale precios e inventario.',
+    staffAdvice: 'Primero envía las ventas de este teléfono y luego recibe precios e inventario.',
     emptyTitle: 'Aún no hay otro teléfono',
     emptyMessage: 'Cuando se una el teléfono de un cajero, sus ventas llegarán a los informes desde aquí.',
     removedNotice: 'El propietario quitó este teléfono. Aún puedes enviarle sus registros.',
@@ -28,6 +26,7 @@ export const sync: Translation<typeof source, 'es'> = {
     received: 'Recibido: {{changes}}',
     everything: 'Enviar todo',
     changesOnly: 'Enviar solo lo nuevo',
+    everythingHint: 'Solo hace falta si el otro teléfono lo pide.',
   },
   receive: {
     title: 'Recibir cambios',
@@ -38,6 +37,7 @@ export const sync: Translation<typeof source, 'es'> = {
     sendFirst: 'Enviar primero desde este',
     accept: 'Aceptar cambios',
     becomeStaff: 'Dejar este como del personal',
+    backToSending: 'Volver al envío',
   },
   confirmations: {
     mergeChangesOwner: '¿Ceder el control a {{name}}?',
@@ -139,6 +139,9 @@ export const sync: Translation<typeof source, 'es'> = {
     installing: 'Preparando la tienda',
     failed: 'Este teléfono no se ha unido',
   },
+  changeCount_one: '{{count}} cambio',
+  changeCount_many: '{{count, integer}} cambios',
+  changeCount_other: '{{count, integer}} cambios',
   errors: {
     mergeChangesOwner:
       'Tu negocio se restauró en ese teléfono. Si continúas, pasa a ser el del propietario y este queda como teléfono del personal. Después, sincroniza otra vez para enviar lo registrado aquí.',

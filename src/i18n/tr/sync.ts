@@ -10,10 +10,8 @@ export const sync: Translation<typeof source, 'tr'> = {
   nothingNew: 'Yeni bir şey yok',
   start: {
     title: 'İki telefonu güncelleyin',
-    ownerAdvice:
-      'Önce diğer telefonun satışlarını alın, sonra fiyatları ve stoku gönderin. İnternet gerekmez.',
-    staffAdvice:
-      'Önce bu telefonun satışlarını gönderin, sonra yeni fiyatları ve stoku alın. İnternet gerekmez.',
+    ownerAdvice: 'Önce diğer telefonun satışlarını alın, sonra fiyatları ve stoku gönderin.',
+    staffAdvice: 'Önce bu telefonun satışlarını gönderin, sonra yeni fiyatları ve stoku alın.',
     emptyTitle: 'Henüz başka telefon yok',
     emptyMessage: 'Kasiyerin telefonu katıldığında satışları buradan raporlara gelir.',
     removedNotice:
@@ -29,6 +27,7 @@ export const sync: Translation<typeof source, 'tr'> = {
     received: 'Alınan: {{changes}}',
     everything: 'Her şeyi gönder',
     changesOnly: 'Yalnızca yenileri gönder',
+    everythingHint: 'Yalnızca diğer telefon isterse gerekir.',
   },
   receive: {
     title: 'Değişiklikleri al',
@@ -39,6 +38,7 @@ export const sync: Translation<typeof source, 'tr'> = {
     sendFirst: 'Önce bu telefondan gönder',
     accept: 'Değişiklikleri kabul et',
     becomeStaff: 'Personel telefonu yap',
+    backToSending: 'Göndermeye dön',
   },
   confirmations: {
     mergeChangesOwner: 'Yetki devredilsin mi: {{name}}?',
@@ -133,6 +133,8 @@ export const sync: Translation<typeof source, 'tr'> = {
     installing: 'Dükkân kuruluyor',
     failed: 'Bu telefon katılamadı',
   },
+  changeCount_one: '{{count, integer}} değişiklik',
+  changeCount_other: '{{count, integer}} değişiklik',
   errors: {
     mergeChangesOwner:
       'İşletmeniz o telefona geri yüklenmiş. Devam ederseniz işletme sahibinin telefonu o olur, bu telefon da personel telefonu olur. Buradaki kayıtları göndermek için ardından yeniden eşitleyin.',
