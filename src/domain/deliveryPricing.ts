@@ -5,7 +5,7 @@ import { calculateAddedVat, calculateIncludedVat } from './vat';
 
 /** From the drawer, from the bank, or on account. */
 export const DELIVERY_METHODS = ['cash', 'transfer', 'credit'] as const;
-export type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
+type DeliveryMethod = (typeof DELIVERY_METHODS)[number];
 
 /** The account that a delivery paid by each method credits. */
 export const DELIVERY_ACCOUNTS: Record<DeliveryMethod, Account> = {
@@ -14,7 +14,7 @@ export const DELIVERY_ACCOUNTS: Record<DeliveryMethod, Account> = {
   credit: 'payables',
 };
 
-export interface UnpricedDeliveryLine {
+interface UnpricedDeliveryLine {
   quantity: Quantity;
   /** Null means costPrice. */
   unitCost: Money | null;
@@ -25,7 +25,7 @@ export interface UnpricedDeliveryLine {
   vatRateBasisPoints: number;
 }
 
-export interface DeliveryLineAmounts {
+interface DeliveryLineAmounts {
   netAmount: Money;
   vatAmount: Money;
   netUnitCost: Money;

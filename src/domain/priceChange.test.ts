@@ -32,6 +32,10 @@ describe('suggestSalePrice', () => {
     expect(suggestSalePrice(PRODUCT, 88, 5)).toBe(135);
   });
 
+  test('keeps the rounding of the current price', () => {
+    expect(suggestSalePrice({ salePrice: 4150, costPrice: 2407 }, 2750, 1)).toBe(4750);
+  });
+
   test.each([80, 70])('suggests nothing when the cost goes from 80 to %i', (newCostPrice) => {
     expect(suggestSalePrice(PRODUCT, newCostPrice, 5)).toBeNull();
   });

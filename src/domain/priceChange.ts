@@ -2,6 +2,11 @@ import type { ProductPrices } from './margin';
 import { roundToStep, scaleAmount, type Money } from './money';
 import { BASIS_POINTS_PER_UNIT } from './vat';
 
+const COMMON_PRICE_STEPS: Money[] = [1000, 500, 100, 50, 10, 5];
+
+/** Limits an inferred step to 4% of the price. */
+const MINIMUM_STEPS_PER_PRICE = 25;
+
 export interface PriceRule {
   type: 'percent' | 'amount' | 'margin';
   /** A signed change in basis points or minor units, or a margin on the net price in basis points. */
@@ -39,6 +44,13 @@ export function applyPriceRule(product: ProductPrices, { type, value, roundingSt
   );
 }
 
+/** Returns the coarsest multiple of minimumStep that price appears to be rounded to: 0.50 for 41.50. */
+function inferPriceStep(price: Money, minimumStep: Money): Money {
+  const isPlausible = (step: Money) =>
+    price % step === 0 && step % minimumStep === 0 && step * MINIMUM_STEPS_PER_PRICE <= price;
+  return COMMON_PRICE_STEPS.find(isPlausible) ?? minimumStep;
+}
+
 /** Returns the sale price that keeps the margin of product at newCostPrice, or null if no rise is needed. */
 export function suggestSalePrice(
   { salePrice, costPrice }: Pick<ProductPrices, 'salePrice' | 'costPrice'>,
@@ -47,5 +59,5 @@ export function suggestSalePrice(
 ): Money | null {
   if (costPrice === 0) return null;
   const exactPrice = scaleAmount(salePrice, newCostPrice, costPrice);
-  return exactPrice > salePrice ? roundUpToStep(exactPrice, roundingStep) : null;
+  return exactPrice > salePrice ? roundUpToStep(exactPrice, inferPriceStep(salePrice, roundingStep)) : null;
 }

@@ -6,7 +6,7 @@ import type { Scenario } from '../Scenario';
 const ITEM_NUMBERS = { milk: 10, cola: 15, cherries: 25, unknown: 999 };
 const MILK_NAMES = 'Milk 1 L|Süt 1 L|Leche 1 L|حليب 1 لتر';
 const APPLE_NAMES = 'Apples|Elma|Manzanas|تفاح';
-const SUPPLIER_NAMES = 'Valley Wholesale|Ova Toptan Gıda|Mayorista del Valle|مؤسسة الوادي';
+const SUPPLIER_NAMES = 'Harbour Foods|Liman Gıda|Alimentos del Puerto|أغذية الميناء';
 
 async function openStockMenuItem(app: PreviewApp, label: string) {
   await app.openTab('Stock');
@@ -59,8 +59,8 @@ const receiveDelivery: Scenario['run'] = async (app, captureScreen) => {
   await app.typeText(app.t('common.name'), app.selectName(SUPPLIER_NAMES));
   await submitSheet(app, app.t('common.save'));
   await captureScreen('confirm');
-  await app.pressButton(app.t('purchasing.delivery.confirm'));
-  await app.getControl('heading', app.t('common.documentTypes.delivery')).waitFor();
+  await submitSheet(app, app.t('purchasing.delivery.confirm'));
+  await app.page.getByText(app.t('purchasing.history.date'), { exact: true }).waitFor();
   await captureScreen('detail');
 };
 
@@ -72,8 +72,7 @@ const returnGoods: Scenario['run'] = async (app, captureScreen) => {
   await scanItems(app, 'milk');
   await openConfirmation(app);
   await captureScreen('confirm');
-  await app.pressButton(app.t('purchasing.supplierReturn.confirm'));
-  await app.getControl('heading', app.t('common.documentTypes.supplierReturn')).waitFor();
+  await submitSheet(app, app.t('purchasing.supplierReturn.confirm'));
   await app.restart();
   await openStockMenuItem(app, app.t('purchasing.history.title'));
   await captureScreen('history');
@@ -81,6 +80,7 @@ const returnGoods: Scenario['run'] = async (app, captureScreen) => {
 
 const editReorderList: Scenario['run'] = async (app, captureScreen) => {
   await openStockMenuItem(app, app.t('purchasing.reorder.title'));
+  await app.getControl('button', app.t('purchasing.reorder.share')).waitFor();
   await captureScreen('list');
   await app.pressButton(app.selectName('Cola 330 ml|Kola 330 ml|Cola 330 ml|كولا'));
   await captureScreen('quantity');
