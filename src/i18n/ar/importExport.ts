@@ -122,7 +122,7 @@ export const importExport: Translation<typeof source, 'ar'> = {
     costPrice: 'سعر الشراء',
     salePrice: 'سعر البيع',
     vatRateBasisPoints: 'نسبة الضريبة',
-    taxFlag: 'خاضع للضريبة (نعم أو لا)',
+    taxFlag: 'خاضع للضريبة',
     unit: 'الوحدة',
     quantity: 'الكمية',
     lowStockThreshold: 'الحد الأدنى',

@@ -113,7 +113,7 @@ export const importExport = {
     costPrice: 'Cost price',
     salePrice: 'Sale price',
     vatRateBasisPoints: 'VAT rate',
-    taxFlag: 'Has VAT (yes or no)',
+    taxFlag: 'Has VAT',
     unit: 'Unit',
     quantity: 'Quantity',
     lowStockThreshold: 'Low stock',

@@ -120,7 +120,7 @@ export const importExport: Translation<typeof source, 'es'> = {
     costPrice: 'Precio de compra',
     salePrice: 'Precio de venta',
     vatRateBasisPoints: 'Tipo de IVA',
-    taxFlag: 'Lleva IVA (sí o no)',
+    taxFlag: 'Lleva IVA',
     unit: 'Unidad',
     quantity: 'Cantidad',
     lowStockThreshold: 'Stock mínimo',

@@ -116,7 +116,7 @@ export const importExport: Translation<typeof source, 'tr'> = {
     costPrice: 'Alış fiyatı',
     salePrice: 'Satış fiyatı',
     vatRateBasisPoints: 'KDV oranı',
-    taxFlag: 'KDV var mı (evet, hayır)',
+    taxFlag: 'KDV’li mi',
     unit: 'Birim',
     quantity: 'Miktar',
     lowStockThreshold: 'Kritik stok',

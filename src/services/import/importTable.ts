@@ -4,9 +4,9 @@ import { DomainError } from '@/domain/errors/DomainError';
 
 import { hasKeyColumn } from './columns/Layout';
 import { IMPORTERS, previewImport, type ImportRequest, type ImportSummary } from './previewImport';
-import { findOpenQuestion } from './values/ValueFormat';
 import { reportProgress, type LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
+import { findOpenQuestion } from './values/ValueFormat';
 import { runInTransaction } from '../writePath/runInTransaction';
 
 /** Imports the valid rows in one transaction, which a cancellation or a failure rolls back. */

@@ -42,7 +42,8 @@ export function getAppliedRecord(
   { record, match }: PlannedRow,
   { updatesQuantities }: SaveOptions,
 ): ImportRecord {
-  if (match && !updatesQuantities) return omit(record, ['quantity', 'expiryDate', 'batches']);
+  // tracksStock is included because turning it off sets the quantity to zero.
+  if (match && !updatesQuantities) return omit(record, ['quantity', 'expiryDate', 'batches', 'tracksStock']);
   return (record.quantity ?? 0) > 0 ? record : omit(record, ['expiryDate', 'batches']);
 }
 

@@ -71,6 +71,14 @@ test.each([
   },
 );
 
+test('a Track stock cell does not clear stock without updatesQuantities', async () => {
+  const { context, getMilk } = await createShopWithMilk();
+
+  await importFile(context, 'name,track stock\nMilk,N');
+
+  expect(await getMilk()).toMatchObject({ quantity: 12000 });
+});
+
 test('adds a new barcode to the stored ones', async () => {
   const { context, getMilk } = await createShopWithMilk();
 

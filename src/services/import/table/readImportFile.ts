@@ -2,12 +2,7 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { PickedFile } from '@/platform/DocumentPicker';
 import type { FileSystem } from '@/platform/FileSystem';
 
-import {
-  createFileSizeError,
-  createRowCountError,
-  MAXIMUM_FILE_BYTE_COUNT,
-  MAXIMUM_ROW_COUNT,
-} from './importLimits';
+import { createFileSizeError, MAXIMUM_FILE_BYTE_COUNT, requireRowCountsWithinLimits } from './importLimits';
 import { parseCsv } from './parseCsv';
 import { parseXlsx } from './parseXlsx';
 import { hasContent, type Table } from './Table';
@@ -50,8 +45,8 @@ export async function readImportFile(
   const source = hasSignature(bytes, ZIP_SIGNATURE)
     ? await parseXlsx(bytes)
     : { table: parseCsv(decodeText(bytes, encoding)) };
-  const rowCount = source.table.filter(hasContent).length;
-  if (rowCount === 0) throw new DomainError('importFileEmpty');
-  if (rowCount - 1 > MAXIMUM_ROW_COUNT) throw createRowCountError();
+  const nonBlankRowCount = source.table.filter(hasContent).length;
+  if (nonBlankRowCount === 0) throw new DomainError('importFileEmpty');
+  requireRowCountsWithinLimits(nonBlankRowCount, source.table.length);
   return source;
 }
