@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCommand } from '@/components/data/useCommand';
-import { NoteField } from '@/components/form/NoteField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { NoteField } from '@/components/form/NoteField';
 import { ShiftRequiredNotice } from '@/components/shift/ShiftRequiredNotice';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { SaleDetail } from '@/services/sales/getSaleDetail';

@@ -12,8 +12,8 @@ import { ScrollContent } from '@/ui/ScrollContent';
 
 import { CashBreakdown } from './CashBreakdown';
 import { CashMovementSheet } from './CashMovementSheet';
-import { SalesBreakdown } from './SalesBreakdown';
 import { OpenSinceBadge } from './OpenSinceBadge';
+import { SalesBreakdown } from './SalesBreakdown';
 
 const MOVEMENT_BUTTONS = [
   { type: 'cashIn', icon: BanknoteArrowDown },

@@ -12,8 +12,8 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { getShiftSummary } from '@/services/shifts/getShiftSummary';
 import { Button } from '@/ui/Button';
 
-import { ShiftSummaryContent } from './ShiftSummaryContent';
 import { ShiftClosedNotice } from './ShiftClosedNotice';
+import { ShiftSummaryContent } from './ShiftSummaryContent';
 
 export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSummary'>) {
   const { shiftId, isJustClosed } = route.params;

@@ -1,8 +1,8 @@
 import { useIsOwner } from '@/components/contexts';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
-import { formatDeviceName } from '@/services/sync/formatDeviceName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { hasSeveralDrawers, type ShiftHeader } from '@/services/shifts/shiftHeader';
+import { formatDeviceName } from '@/services/sync/formatDeviceName';
 
 /** Returns a function that names a shift's phone, or returns null when all visible shifts share one drawer. */
 export function useShiftDeviceName(): (shift: ShiftHeader) => string | null {

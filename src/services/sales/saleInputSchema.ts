@@ -23,7 +23,7 @@ const saleLineInputSchema = v.object({
   lineDiscount: v.optional(amountSchema, 0),
 });
 
-export const salePaymentSchema = v.object({
+const salePaymentSchema = v.object({
   method: v.picklist(PAYMENT_METHODS),
   amount: amountSchema,
   tendered: v.nullish(amountSchema, null),
