@@ -3,9 +3,9 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import JSZip from 'jszip';
 
+import type { PickedFile } from '@/platform/DocumentPicker';
 import type { ArchiveTable } from '@/services/backup/archive/archiveTables';
 import type { Manifest } from '@/services/backup/archive/manifest';
-import type { PickedFile } from '@/platform/DocumentPicker';
 
 /** Returns a new file beside file, with the given bytes. */
 export async function replaceContent(file: PickedFile, bytes: Uint8Array): Promise<PickedFile> {

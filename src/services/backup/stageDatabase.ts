@@ -7,8 +7,8 @@ import { withDatabaseFile } from '@/database/withDatabaseFile';
 import { DomainError } from '@/domain/errors/DomainError';
 
 import { createIdGenerator } from '../createIdGenerator';
-import type { LongTaskOptions } from '../longTask';
 import { divideProgress } from '../divideProgress';
+import type { LongTaskOptions } from '../longTask';
 import { findInconsistency } from './archive/findInconsistency';
 import { loadArchive } from './archive/loadArchive';
 import type { Archive } from './archive/openArchive';

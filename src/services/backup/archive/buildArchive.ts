@@ -6,16 +6,16 @@ import { SCHEMA_VERSION } from '@/database/migrateDatabase';
 import { getColumnNames } from '@/database/writeRows';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
-import { addCompressedFile, ZIP_OPTIONS } from '../../zip/addCompressedFile';
 import { ARCHIVE_TABLES } from './archiveTables';
 import { countRecords } from './countRecords';
-import { divideProgress } from '../../divideProgress';
-import { iterateZipStream } from '../../zip/iterateZipStream';
 import { ARCHIVE_FORMAT, MANIFEST_FILE_NAME, type TableFile, type TableManifest } from './manifest';
 import { readTableFiles } from './readTableFiles';
 import { assignRowNumbers } from './rowNumbers';
+import { divideProgress } from '../../divideProgress';
 import type { LongTaskOptions } from '../../longTask';
 import type { TransactionContext } from '../../writePath/runInTransaction';
+import { addCompressedFile, ZIP_OPTIONS } from '../../zip/addCompressedFile';
+import { iterateZipStream } from '../../zip/iterateZipStream';
 
 const OUTPUT_CHUNK_BYTE_COUNT = 1_000_000;
 

@@ -1,9 +1,9 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { JSZipObject } from 'jszip';
 
-import { iterateZipStream } from '../../zip/iterateZipStream';
 import { createInflationError } from './manifest';
 import { reportProgress, type LongTaskOptions } from '../../longTask';
+import { iterateZipStream } from '../../zip/iterateZipStream';
 
 const INFLATED_CHUNK_BYTE_COUNT = 128_000;
 

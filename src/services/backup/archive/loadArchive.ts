@@ -10,10 +10,10 @@ import { getColumnNames, upsertMasterRows } from '@/database/writeRows';
 import { DomainError } from '@/domain/errors/DomainError';
 
 import { ARCHIVE_TABLES, isMasterTable, type ArchiveTable } from './archiveTables';
-import { divideProgress } from '../../divideProgress';
 import type { Archive } from './openArchive';
 import { assignRowNumbers, decodeColumn } from './rowNumbers';
 import { splitRowBatches } from './tableFileContent';
+import { divideProgress } from '../../divideProgress';
 import { reportProgress, type LongTaskOptions } from '../../longTask';
 
 const MASTER_BATCH_BYTE_COUNT = 25_000;
