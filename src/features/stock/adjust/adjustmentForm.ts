@@ -21,7 +21,7 @@ export const adjustmentSchema = v.variant('reason', [
 ]);
 
 export type Adjustment = v.InferOutput<typeof adjustmentSchema>;
-export type AdjustmentValues = Omit<Adjustment, 'quantity'> & { quantity: Quantity | null };
+type AdjustmentValues = Omit<Adjustment, 'quantity'> & { quantity: Quantity | null };
 
 export interface AdjustmentFieldsProps {
   form: ReturnType<typeof useForm<AdjustmentValues, Adjustment>>;
