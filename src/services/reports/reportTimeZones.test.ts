@@ -1,4 +1,4 @@
-import { createOpenShop, TEST_DAY } from '@test/support/createOpenShop';
+import { createReportContext, TEST_DAY } from '@test/support/createReportContext';
 import { createTestLocalization } from '@test/support/createTestLocalization';
 import { sellAmount } from '@test/support/sellProduct';
 
@@ -21,7 +21,7 @@ function sellAt(context, utcTime, utcOffsetHours, amount) {
 }
 
 test('a sale at 19:00 on 31 January at UTC−6 is in January', async () => {
-  const context = await createOpenShop();
+  const context = await createReportContext();
 
   await sellAt(context, '2027-02-01T01:00', -6, 500);
 
@@ -32,7 +32,7 @@ describe('a shift that runs past midnight', () => {
   let context;
 
   beforeAll(async () => {
-    context = await createOpenShop();
+    context = await createReportContext();
     await sellAt(context, '2027-01-15T23:59', 0, 500);
     await sellAt(context, '2027-01-16T00:00', 0, 700);
     await closeShift(context, { countedCash: 11_200 });
@@ -63,7 +63,7 @@ describe('a shift that runs past midnight', () => {
 });
 
 test('an hour that repeats when daylight saving ends is one bar with both sales', async () => {
-  const context = await createOpenShop();
+  const context = await createReportContext();
   await sellAt(context, '2027-10-31T00:30', 2, 500);
   await sellAt(context, '2027-10-31T01:10', 1, 700);
 
@@ -76,7 +76,7 @@ describe('a time zone change that moves the date back', () => {
   let context;
 
   beforeAll(async () => {
-    context = await createOpenShop();
+    context = await createReportContext();
     await sellAt(context, '2027-01-15T22:00', 3, 500);
     await sellAt(context, '2027-01-15T22:30', 1, 700);
   });
@@ -99,7 +99,7 @@ describe('a time zone change that moves the date back', () => {
 });
 
 test('today is compared with yesterday up to the same local time', async () => {
-  const context = await createOpenShop();
+  const context = await createReportContext();
   await sellAt(context, '2027-01-15T11:00', 3, 500);
   await sellAt(context, '2027-01-15T13:00', 3, 700);
   await sellAt(context, '2027-01-16T12:00', 3, 900);

@@ -1,4 +1,4 @@
-import { createOpenShop } from '@test/support/createOpenShop';
+import { createReportContext } from '@test/support/createReportContext';
 import { createTestLocalization } from '@test/support/createTestLocalization';
 import { sellAmount } from '@test/support/sellProduct';
 
@@ -9,7 +9,7 @@ import { recordCustomerPayment } from '../../customers/recordCustomerPayment';
 const localization = createTestLocalization();
 
 test('lists charges and payments with a running balance, earliest first', async () => {
-  const context = await createOpenShop();
+  const context = await createReportContext();
   const { id: customerId } = await createCustomer(context, { name: 'Customer A' });
   await sellAmount(context, 3000, { method: 'credit', customerId });
   await recordCustomerPayment(context, { customerId, amount: 1000, method: 'cash' });
@@ -23,7 +23,7 @@ test('lists charges and payments with a running balance, earliest first', async 
 });
 
 test('sums the entries before the latest 400 into an opening balance', async () => {
-  const context = await createOpenShop();
+  const context = await createReportContext();
   const { id: customerId } = await createCustomer(context, { name: 'Customer A', openingBalance: 1000 });
   for (let paymentIndex = 0; paymentIndex < 401; paymentIndex += 1) {
     await recordCustomerPayment(context, { customerId, amount: 1, method: 'card' });

@@ -1,4 +1,4 @@
-import { createOpenShop } from '@test/support/createOpenShop';
+import { createReportContext } from '@test/support/createReportContext';
 import { createTestLocalization } from '@test/support/createTestLocalization';
 import { sellAmount } from '@test/support/sellProduct';
 
@@ -8,7 +8,7 @@ import { IS_STAFF_MODE_ACTIVE } from '../../session/role';
 import { closeShift } from '../../shifts/closeShift';
 
 test('gives the staff role the reconciliation of its own shift, without Pro', async () => {
-  const context = await createOpenShop({ isPro: false });
+  const context = await createReportContext({ isPro: false });
   await writeLocalValue(context, IS_STAFF_MODE_ACTIVE, true);
   await sellAmount(context, 2000);
   const { shiftId } = await closeShift(context, { countedCash: 11_500 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import JSZip from 'jszip';
 
-import { TEST_DAY } from '@test/support/createOpenShop';
+import { TEST_DAY } from '@test/support/createReportContext';
 import { createTestLocalization } from '@test/support/createTestLocalization';
 import { createTestPhone } from '@test/support/createTestPhone';
 import { sellAmount, sellProduct } from '@test/support/sellProduct';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
 
-import { TEST_DAY } from '@test/support/createOpenShop';
+import { TEST_DAY } from '@test/support/createReportContext';
 import { createTestContext } from '@test/support/createTestContext';
 import { createTestLocalization } from '@test/support/createTestLocalization';
 

@@ -14,7 +14,10 @@ import {
 /** A page box of the paper's exact height can round up and spill an empty page. */
 const PAGE_HEIGHT_TOLERANCE = 4;
 
-/** Uses system fonts, which cover Arabic, because the iOS renderer loads no local assets. */
+/**
+ * Uses system fonts, which cover Arabic, because the iOS renderer loads no local assets. A page has only a
+ * minimum height, so text that is wider than estimated spills onto another sheet instead of being cut.
+ */
 export function buildStylesheet({ width, height }: PageSize): string {
   return `
     @page { size: ${width}pt ${height}pt; margin: 0; }
@@ -25,7 +28,7 @@ export function buildStylesheet({ width, height }: PageSize): string {
       font-variant-numeric: tabular-nums; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none;
     }
     .page {
-      position: relative; height: ${height - PAGE_HEIGHT_TOLERANCE}pt; padding: ${PAGE_MARGIN}pt; overflow: hidden;
+      position: relative; min-height: ${height - PAGE_HEIGHT_TOLERANCE}pt; padding: ${PAGE_MARGIN}pt; overflow: hidden;
     }
     .page + .page { page-break-before: always; }
     header { height: ${HEADER_HEIGHT}pt; border-bottom: 1.5pt solid #0B6E4F; }
