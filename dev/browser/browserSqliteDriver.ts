@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit/object';
-import { deleteDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, deleteDatabaseAsync } from 'expo-sqlite';
 
-import { expoSqliteDriver } from '@/platform/adapters/expoSqliteDriver';
+import { openExpoConnection } from '@/platform/adapters/expoSqliteDriver';
 import type { SqliteDriver } from '@/platform/SqliteDriver';
 
 const FILE_IDS_KEY = 'databaseFileIds';
@@ -23,13 +23,13 @@ function ensureFileId(fileName: string): string {
 /** expo-sqlite's web storage can neither list nor rename files, so localStorage maps names to file ids. */
 export const browserSqliteDriver: SqliteDriver = {
   async open(fileName) {
-    const connection = await expoSqliteDriver.open(ensureFileId(fileName));
+    const connection = await openExpoConnection(ensureFileId(fileName), defaultDatabaseDirectory as string);
     // The web storage has no write-ahead log and holds at most six files, journals included.
     await connection.query('pragma journal_mode = memory', []);
     await connection.query('pragma temp_store = memory', []);
     return connection;
   },
-  getFilePath: (fileName) => expoSqliteDriver.getFilePath(ensureFileId(fileName)),
+  getFilePath: (fileName) => `${defaultDatabaseDirectory}/${ensureFileId(fileName)}`,
   listFileNames: async () => Object.keys(readFileIds()),
   async renameFile(fileName, newFileName) {
     writeFileIds({ ...omit(readFileIds(), [fileName]), [newFileName]: ensureFileId(fileName) });

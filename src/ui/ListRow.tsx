@@ -82,6 +82,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  // With flexShrink, Yoga would set the basis of a row's only flexible child to 0, and the row would not wrap.
+  titles: { flexGrow: 1, flexBasis: '45%' },
   values: { maxWidth: '100%', alignItems: 'flex-end', marginStart: 'auto' },
 });

@@ -15,4 +15,4 @@ export function SectionTitle({ title, children }: { title: string; children?: Re
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: 4 }, title: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { paddingTop: 4 }, title: { flexGrow: 1, maxWidth: '100%' } });

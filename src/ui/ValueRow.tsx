@@ -25,6 +25,6 @@ export function ValueRow({ label, value, valueColor, isTotal = false }: ValueRow
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, paddingVertical: 11 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   value: { maxWidth: '100%', marginStart: 'auto' },
 });

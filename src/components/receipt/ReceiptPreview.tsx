@@ -44,6 +44,6 @@ export function ReceiptPreview({ receipt }: { receipt: Receipt }) {
 const styles = StyleSheet.create({
   section: { gap: 2, paddingVertical: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   value: { maxWidth: '100%', marginStart: 'auto' },
 });

@@ -37,6 +37,19 @@ function OpeningFloatSheet({ lastCountedCash, onClose }: OpeningFloatSheetProps)
     }
   }
 
+  if (dateWarning !== null) {
+    return (
+      <ConfirmSheet
+        title={t('shift.dateCheck.title')}
+        message={dateWarning}
+        confirmLabel={t('shift.dateCheck.confirm')}
+        onConfirm={() => submitFloat({ isDateConfirmed: true })}
+        onClose={() => setDateWarning(null)}
+      >
+        <Text variant="secondary">{t('shift.dateCheck.hint')}</Text>
+      </ConfirmSheet>
+    );
+  }
   return (
     <KeypadSheet
       title={t('shift.openingFloat')}
@@ -50,19 +63,7 @@ function OpeningFloatSheet({ lastCountedCash, onClose }: OpeningFloatSheetProps)
       canSubmit
       onSubmit={() => submitFloat({ isDateConfirmed: false })}
       onClose={onClose}
-    >
-      {dateWarning !== null && (
-        <ConfirmSheet
-          title={t('shift.dateCheck.title')}
-          message={dateWarning}
-          confirmLabel={t('shift.dateCheck.confirm')}
-          onConfirm={() => submitFloat({ isDateConfirmed: true })}
-          onClose={() => setDateWarning(null)}
-        >
-          <Text variant="secondary">{t('shift.dateCheck.hint')}</Text>
-        </ConfirmSheet>
-      )}
-    </KeypadSheet>
+    />
   );
 }
 

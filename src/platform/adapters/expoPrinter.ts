@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base';
 import { withTimeout } from 'es-toolkit/promise';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -19,11 +20,15 @@ function isCancellation(error: unknown): boolean {
 
 export const expoPrinter: Printer = {
   async renderPdf(job) {
-    const { uri } = await withTimeout(() => printToFileAsync(toPrintOptions(job)), RENDER_TIMEOUT_MS);
-    const file = new File(uri);
-    const bytes = await file.bytes();
-    file.delete();
-    return bytes;
+    // In Expo Go on Android, expo-file-system has no access to the PDF's file, so the content comes as base64.
+    const pdf = await withTimeout(
+      () => printToFileAsync({ ...toPrintOptions(job), base64: true }),
+      RENDER_TIMEOUT_MS,
+    );
+    const file = new File(pdf.uri);
+    if (file.exists) file.delete();
+    if (!pdf.base64) throw new Error(`printToFileAsync returned no content: uri=${pdf.uri}`);
+    return base64.decode(pdf.base64);
   },
   async openPrintDialog(job) {
     try {

@@ -1,28 +1,35 @@
-import { Directory, File } from 'expo-file-system';
-import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
-import type { SqliteDriver } from '../SqliteDriver';
+import type { SqliteConnection, SqliteDriver } from '../SqliteDriver';
 
-/** defaultDatabaseDirectory is a plain path, and expo-file-system accepts only URIs. */
-const DIRECTORY_URI = `file://${defaultDatabaseDirectory}`;
+/** In Expo Go on Android, expo-file-system has no access to expo-sqlite's default directory. */
+function getDatabaseDirectory(): Directory {
+  return new Directory(Paths.document, 'SQLite');
+}
+
+function getDatabaseFile(fileName: string): File {
+  return new File(getDatabaseDirectory(), fileName);
+}
+
+export async function openExpoConnection(fileName: string, directory: string): Promise<SqliteConnection> {
+  // By default, expo-sqlite shares one connection per file, and with it any open transaction.
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true }, directory);
+  return {
+    query: (statement, parameters) => database.getAllAsync(statement, parameters as SQLiteBindValue[]),
+    isInTransaction: () => database.isInTransactionAsync(),
+    close: () => database.closeAsync(),
+  };
+}
 
 export const expoSqliteDriver: SqliteDriver = {
-  async open(fileName) {
-    // By default, expo-sqlite shares one connection per file, and with it any open transaction.
-    const database = await openDatabaseAsync(fileName, { useNewConnection: true });
-    return {
-      query: (statement, parameters) => database.getAllAsync(statement, parameters as SQLiteBindValue[]),
-      isInTransaction: () => database.isInTransactionAsync(),
-      close: () => database.closeAsync(),
-    };
-  },
-  getFilePath: (fileName) => `${defaultDatabaseDirectory}/${fileName}`,
+  open: (fileName) => openExpoConnection(fileName, getDatabaseDirectory().uri),
+  getFilePath: (fileName) => decodeURIComponent(new URL(getDatabaseFile(fileName).uri).pathname),
   async listFileNames() {
-    const directory = new Directory(DIRECTORY_URI);
+    const directory = getDatabaseDirectory();
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
   // Before Android 8, File.rename copies and deletes; File.move renames on every version.
-  renameFile: (fileName, newFileName) =>
-    new File(DIRECTORY_URI, fileName).move(new File(DIRECTORY_URI, newFileName)),
-  deleteFile: async (fileName) => new File(DIRECTORY_URI, fileName).delete(),
+  renameFile: (fileName, newFileName) => getDatabaseFile(fileName).move(getDatabaseFile(newFileName)),
+  deleteFile: async (fileName) => getDatabaseFile(fileName).delete(),
 };

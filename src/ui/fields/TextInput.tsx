@@ -1,18 +1,30 @@
-import type { ComponentPropsWithRef } from 'react';
-import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ComponentProps, type ComponentRef } from 'react';
+import { TextInput as NativeTextInput, Platform, StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { useTheme } from '../theme';
+import { TRANSITION_DURATION_MS } from '../tokens';
 import { getFontFamily, TEXT_VARIANTS } from '../typography';
 
-export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
+export type TextInputProps = ComponentProps<typeof NativeTextInput>;
 
-export function TextInput({ style, ...props }: TextInputProps) {
+export function TextInput({ style, autoFocus = false, ...props }: TextInputProps) {
   const theme = useTheme();
   const { language, direction } = useLocalization();
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
+  // Android opens no keyboard for a field that is focused before its modal's window is.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isFocusDelayed) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
+
   return (
     <NativeTextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !isFocusDelayed}
       placeholderTextColor={theme.secondaryText}
       cursorColor={theme.primary}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}

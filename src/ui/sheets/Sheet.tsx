@@ -30,7 +30,8 @@ interface SheetProps {
 
 /**
  * A bottom sheet that is open while it is mounted. To open a second sheet above it, render that sheet
- * among its children: iOS presents only one of two sibling modals.
+ * among its children: iOS presents only one of two sibling modals. Close the nested sheet first:
+ * when both unmount together, iOS dismisses only the nested one.
  */
 export function Sheet({
   title,

@@ -1,9 +1,19 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, PanResponder, useWindowDimensions } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  PanResponder,
+  Platform,
+  useWindowDimensions,
+} from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '../tokens';
 
 const DISMISS_DRAG_DISTANCE = 80;
+
+/** iOS refuses to present a modal in the frame in which a sibling modal is dismissed. */
+const PRESENTATION_DELAY_MS = Platform.OS === 'ios' ? 40 : 0;
 
 /** Slides a sheet in on mount, and calls onDismiss when its header is dragged down. */
 export function useSheetTransition(onDismiss: () => void) {
@@ -26,10 +36,9 @@ export function useSheetTransition(onDismiss: () => void) {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
   }, []);
 
-  // iOS refuses to present a modal in the frame in which a sibling modal is dismissed.
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsPresented(true));
-    return () => cancelAnimationFrame(frameId);
+    const timer = setTimeout(() => setIsPresented(true), PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   const { panHandlers } = PanResponder.create({

@@ -10,6 +10,7 @@ import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput'
 import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
+import { extractTypedBarcode } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
@@ -49,6 +50,12 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
     setIsCameraEnabled(!isCameraVisible);
   }
 
+  function submitTypedCode(code: string | null) {
+    if (code === null) return;
+    setQuery('');
+    handleScan(code).catch(reportError);
+  }
+
   async function selectProduct(product: ProductSummary) {
     await scanOptions.onSelectProduct(product);
     closeSearch();
@@ -79,6 +86,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
           onChange={setQuery}
           onFocus={() => setIsSearchFocused(true)}
           onBlur={() => setIsSearchFocused(false)}
+          onSubmitEditing={(event) => submitTypedCode(extractTypedBarcode(event.nativeEvent.text))}
           trailing={cameraButton}
         />
         {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}
@@ -89,7 +97,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
         <ProductSearchResults query={query} onSelect={selectProduct} emptyAction={createButton} />
       )}
       {isScreenFocused && !isSearchFocused && !isSheetOpen && (
-        <KeyboardScannerInput onScan={(code) => void handleScan(code).catch(reportError)} />
+        <KeyboardScannerInput onScan={submitTypedCode} />
       )}
       {prompt && (
         <CatalogPromptSheet prompt={prompt} onSelect={selectProduct} onClose={() => setPrompt(null)} />

@@ -31,6 +31,6 @@ export function AmountRow({ model, label, row }: { model: TableModel; label: Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   figures: { maxWidth: '100%', alignItems: 'flex-end', marginStart: 'auto' },
 });
