@@ -16,7 +16,7 @@ export const sales: Translation<typeof source, 'es'> = {
   status: {
     voided: 'Anulada',
     refunded: 'Devuelta',
-    partlyRefunded: 'Devuelta en parte',
+    partlyRefunded: 'Dev. parcial',
   },
   paperWidth: 'Ancho del papel',
   paperSize: 'Papel de {{width}} mm',
