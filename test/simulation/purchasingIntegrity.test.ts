@@ -51,7 +51,7 @@ test('keeps every invariant through any sequence of purchasing commands and sale
         unit: 'kg',
         quantity: 5000,
       },
-      { name: 'Coffee', salePrice: 150, tracksStock: false },
+      { name: 'Rice', salePrice: 150, quantity: -2000 },
     ]);
     await openShift(context, { openingFloat: 10_000 });
 

@@ -35,6 +35,7 @@ async function createShop() {
 
 async function openStockMenuItem(phone, label) {
   const view = await renderApp(phone);
+  await screen.findByRole('button', { name: 'Open shift' });
   await openTab('Stock');
   await pressButton('More');
   await pressButton(label);
