@@ -22,7 +22,7 @@ export function ShiftSummaryScreen({ navigation, route }: ScreenProps<'ShiftSumm
   const shareShiftSummary = useShareShiftSummary();
   const dateText = summaryQuery.data && formatShortDate(summaryQuery.data.openedAt);
   return (
-    <Screen title={compact([t('shift.summary'), dateText]).join(' · ')}>
+    <Screen title={compact([t('shift.summary'), dateText]).join('\n')}>
       <QueryView query={summaryQuery}>
         {(summary) => (
           <>
