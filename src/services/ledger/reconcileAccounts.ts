@@ -8,7 +8,7 @@ import { findBusiness } from '../business/getBusiness';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Both amounts are debit balances, so `payables` is negative while the shop owes. */
-export interface AccountReconciliation {
+interface AccountReconciliation {
   account: 'cash' | 'receivables' | 'payables' | 'inventory';
   ledgerBalance: Money;
   subledgerBalance: Money;

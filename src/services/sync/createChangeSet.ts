@@ -19,14 +19,14 @@ import {
 } from './changeSetFormat';
 import { PEER_STATES } from './peerStates';
 import type { VersionVector } from './versionVector';
-import { addCompressedFile, ZIP_OPTIONS } from '../zip/addCompressedFile';
-import { divideProgress } from '../divideProgress';
 import { getBusiness } from '../business/getBusiness';
 import { findDevice } from '../devices/findDevice';
+import { divideProgress } from '../divideProgress';
 import { readLocalValue } from '../localValues';
 import type { LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 import { listChangeLogHeads } from '../writePath/appendChangeLog';
+import { addCompressedFile, ZIP_OPTIONS } from '../zip/addCompressedFile';
 
 export interface ChangeSetInput {
   recipientDeviceId: string;
