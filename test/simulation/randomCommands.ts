@@ -5,13 +5,20 @@ import { findOpenShift } from '@/services/shifts/currentShift';
 import { createSeededRandom, type SeededRandom } from '@dev/createSeededRandom';
 import type { FakeClock } from '@dev/fakeClock';
 
+import { BULK_COMMANDS } from './bulkCommands';
 import { CATALOG_COMMANDS } from './catalogCommands';
 import { COUNTER_COMMANDS } from './counterCommands';
 import { drawChance, drawWeightedName, NoCandidateError } from './drawValues';
 import { PARTY_COMMANDS } from './partyCommands';
 import { STOCK_COMMANDS } from './stockCommands';
 
-const COMMANDS = { ...CATALOG_COMMANDS, ...COUNTER_COMMANDS, ...PARTY_COMMANDS, ...STOCK_COMMANDS };
+const COMMANDS = {
+  ...BULK_COMMANDS,
+  ...CATALOG_COMMANDS,
+  ...COUNTER_COMMANDS,
+  ...PARTY_COMMANDS,
+  ...STOCK_COMMANDS,
+};
 
 type CommandName = keyof typeof COMMANDS;
 
@@ -52,7 +59,8 @@ async function runCommand(context: ServiceContext, random: SeededRandom, name: C
     await COMMANDS[name].run(context, random);
   } catch (error) {
     const isRefusal = error instanceof DomainError && EXPECTED_REFUSALS.includes(error.code);
-    if (!isRefusal && !(error instanceof NoCandidateError)) throw new Error(`Command failed: name=${name}`, { cause: error });
+    if (!isRefusal && !(error instanceof NoCandidateError))
+      throw new Error(`Command failed: name=${name}`, { cause: error });
   }
 }
 

@@ -34,7 +34,7 @@ export function DeviceRow({ device, onPress }: { device: Device; onPress?: () =>
       leading={<IconTile icon={device.isOwner ? Store : Smartphone} tone={ROLE_TONES[roleName]} />}
       title={title}
       subtitle={syncStatus}
-      trailing={<Badge label={roleLabel} tone={ROLE_TONES[roleName]} />}
+      detail={<Badge label={roleLabel} tone={ROLE_TONES[roleName]} />}
       label={[title, roleLabel, syncStatus].join(', ')}
       onPress={onPress}
     />
