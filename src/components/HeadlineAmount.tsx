@@ -1,37 +1,41 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Money } from '@/domain/money';
-import { useLocalization } from '@/i18n/useLocalization';
 import { FittedText } from '@/ui/FittedText';
 import { Text } from '@/ui/Text';
 
 interface HeadlineAmountProps {
   label: string;
-  amount: Money;
+  value: string;
+  valueColor?: string;
+  caption?: string;
   /** A badge below the amount. */
   children?: ReactNode;
 }
 
-/** The one large figure at the top of a screen. */
-export function HeadlineAmount({ label, amount, children }: HeadlineAmountProps) {
-  const amountText = useLocalization().formatMoney(amount);
+/** The one large figure at the top of a screen or a sheet. */
+export function HeadlineAmount({ label, value, valueColor, caption, children }: HeadlineAmountProps) {
   return (
     <View style={styles.container}>
-      <View accessible aria-label={`${label}: ${amountText}`} style={styles.figure}>
+      <View accessible aria-label={`${label}: ${value}`}>
         <Text variant="secondary" align="center">
           {label}
         </Text>
-        <FittedText variant="amount" align="center">
-          {amountText}
+        <FittedText variant="amount" align="center" color={valueColor}>
+          {value}
         </FittedText>
       </View>
-      {children}
+      {Boolean(caption) && (
+        <Text variant="secondary" align="center">
+          {caption}
+        </Text>
+      )}
+      {Boolean(children) && <View style={styles.badge}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 4, paddingVertical: 12 },
-  figure: { alignSelf: 'stretch' },
+  container: { paddingVertical: 4 },
+  badge: { alignSelf: 'center', paddingTop: 4, paddingBottom: 8 },
 });

@@ -1,10 +1,10 @@
+import { ButtonRow } from './ButtonRow';
 import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { noteSchema } from '@/domain/inputSchemas';
@@ -14,7 +14,6 @@ import { FREE_PRODUCT_LIMIT } from '@/services/license/productCapacity';
 import { activateLicenseKey, updateProStatus } from '@/services/license/proPurchase';
 import { Button } from '@/ui/Button';
 import { IconTile } from '@/ui/IconTile';
-import { layoutStyles } from '@/ui/layoutStyles';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
@@ -71,20 +70,10 @@ export function UpgradeSheet({ reason, onClose }: UpgradeSheetProps) {
         <Notice tone="blue" message={t(`license.notOwnedAfter.${operation}`)} />
       )}
       <Button label={t('license.purchase')} disabled={isPending} onPress={() => runOperation('purchase')} />
-      <View style={layoutStyles.columns}>
-        <Button
-          variant="text"
-          label={t('license.enterKey')}
-          onPress={() => setIsKeySheetOpen(true)}
-          style={layoutStyles.fill}
-        />
-        <Button
-          variant="text"
-          label={t('license.restore')}
-          onPress={() => runOperation('restore')}
-          style={layoutStyles.fill}
-        />
-      </View>
+      <ButtonRow>
+        <Button variant="text" label={t('license.enterKey')} onPress={() => setIsKeySheetOpen(true)} />
+        <Button variant="text" label={t('license.restore')} onPress={() => runOperation('restore')} />
+      </ButtonRow>
     </>
   );
 

@@ -41,6 +41,11 @@ export function useIsOwner(): boolean {
   return useSession().role === 'owner';
 }
 
+/** Unlike useIsOwner, it stays true in staff mode. */
+export function useIsOwnerDevice(): boolean {
+  return useBusiness().ownerDeviceId === useServiceContext().deviceId;
+}
+
 /** Today's date. It re-renders the caller after midnight. */
 export function useCurrentDate(): CalendarDate {
   return useRequiredContext(CurrentDateContext, 'CurrentDateContext');

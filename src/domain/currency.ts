@@ -12,7 +12,7 @@ const HIGH_DENOMINATION_CODES = new Set(
   ),
 );
 
-export function isCurrencyCode(code: string): code is CurrencyCode {
+function isCurrencyCode(code: string): code is CurrencyCode {
   return Object.hasOwn(currencyExponents, code);
 }
 

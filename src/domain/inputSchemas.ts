@@ -9,7 +9,7 @@ import { BASIS_POINTS_PER_UNIT } from './vat';
 export const MAXIMUM_AMOUNT = 9_999_999_999_999;
 export const MAXIMUM_QUANTITY = 999_999_999;
 export const MAXIMUM_NAME_LENGTH = 120;
-export const MAXIMUM_CODE_LENGTH = 48;
+const MAXIMUM_CODE_LENGTH = 48;
 export const MAXIMUM_NOTE_LENGTH = 500;
 
 /** iOS truncates bound text at a NUL character, so the schema removes it. */

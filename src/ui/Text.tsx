@@ -21,6 +21,7 @@ export function Text({ variant = 'body', weight, color, align = 'start', style, 
   const { fontSize, lineHeight, weight: defaultWeight, maximumScale } = TEXT_VARIANTS[variant];
   const isSecondary = variant === 'secondary' || variant === 'label';
   const isArabic = language === 'ar';
+  const hasHyphen = typeof props.children === 'string' && props.children.includes('-');
   return (
     <NativeText
       maxFontSizeMultiplier={maximumScale}
@@ -29,7 +30,8 @@ export function Text({ variant = 'body', weight, color, align = 'start', style, 
           color: color ?? (isSecondary ? theme.secondaryText : theme.text),
           fontFamily: getFontFamily(language, weight ?? defaultWeight),
           fontSize,
-          fontVariant: ['tabular-nums'],
+          // Inter's tabular figures also widen the hyphen.
+          fontVariant: hasHyphen ? undefined : ['tabular-nums'],
           // Letter spacing disconnects Arabic script.
           letterSpacing: fontSize > 20 && !isArabic ? fontSize * -0.02 : 0,
           lineHeight: isArabic ? Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,

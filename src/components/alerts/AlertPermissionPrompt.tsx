@@ -1,11 +1,10 @@
+import { ButtonRow } from '../ButtonRow';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { View } from 'react-native';
 
 import { useLocalization } from '@/i18n/useLocalization';
 import { shouldOfferAlerts } from '@/services/alerts/alertSettings';
 import { Button } from '@/ui/Button';
 import { IconTile } from '@/ui/IconTile';
-import { layoutStyles } from '@/ui/layoutStyles';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
@@ -27,20 +26,10 @@ export function AlertPermissionPrompt() {
           title={t('alerts.promptTitle')}
           subtitle={t('alerts.promptMessage')}
         />
-        <View style={layoutStyles.columns}>
-          <Button
-            variant="text"
-            label={t('alerts.notNow')}
-            onPress={() => switchAlerts(false)}
-            style={layoutStyles.fill}
-          />
-          <Button
-            variant="text"
-            label={t('alerts.allow')}
-            onPress={() => switchAlerts(true)}
-            style={layoutStyles.fill}
-          />
-        </View>
+        <ButtonRow>
+          <Button variant="text" label={t('alerts.notNow')} onPress={() => switchAlerts(false)} />
+          <Button variant="text" label={t('alerts.allow')} onPress={() => switchAlerts(true)} />
+        </ButtonRow>
       </RowGroup>
     </ScreenFooter>
   );

@@ -4,8 +4,14 @@ import { ErrorState } from '@/ui/ErrorState';
 import { LoadingState } from '@/ui/LoadingState';
 import { ScrollContent } from '@/ui/ScrollContent';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 

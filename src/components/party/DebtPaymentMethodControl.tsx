@@ -2,7 +2,7 @@ import { DEBT_PAYMENT_METHODS, type DebtPaymentMethod, type PartyType } from '@/
 import { useLocalization } from '@/i18n/useLocalization';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-import { PAYMENT_METHOD_ICONS } from '../paymentMethodIcons';
+import { PAYMENT_METHOD_APPEARANCE } from '../paymentMethodAppearance';
 
 interface DebtPaymentMethodControlProps {
   partyType: PartyType;
@@ -21,7 +21,7 @@ export function DebtPaymentMethodControl({ partyType, ...props }: DebtPaymentMet
   const options = DEBT_PAYMENT_METHODS[partyType].map((method) => ({
     value: method,
     label: formatMethod(method),
-    icon: PAYMENT_METHOD_ICONS[method],
+    icon: PAYMENT_METHOD_APPEARANCE[method].icon,
   }));
   return <SegmentedControl label={t('common.paymentMethod')} options={options} {...props} />;
 }

@@ -15,8 +15,8 @@ import { ValueRow } from '@/ui/ValueRow';
 
 import { useDependencies } from '../contexts';
 import { DebtPaymentMethodControl } from './DebtPaymentMethodControl';
-import { ShiftRequiredNotice } from './ShiftRequiredNotice';
-import { useIsShiftClosed } from './useIsShiftClosed';
+import { ShiftRequiredNotice } from '../shift/ShiftRequiredNotice';
+import { useIsShiftClosed } from '../shift/useIsShiftClosed';
 
 interface DebtPaymentSheetProps {
   party: Party;
@@ -52,7 +52,7 @@ export function DebtPaymentSheet({
   }
 
   function renderResult() {
-    if (isShiftRequired) return <ShiftRequiredNotice />;
+    if (isShiftRequired) return <ShiftRequiredNotice message={t('customers.payment.shiftRequired')} />;
     if (amount > debt) return <Notice tone="red" message={t('errors.paymentExceedsBalance', { debt })} />;
     return (
       <RowGroup>

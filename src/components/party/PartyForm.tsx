@@ -13,11 +13,10 @@ import { useToast } from '@/ui/useToast';
 
 import { PartyNameField } from './PartyNameField';
 import { PhoneField } from './PhoneField';
-import { QueryView } from '../data/QueryView';
 import { useServiceQuery } from '../data/useServiceQuery';
 import { FormScreen } from '../form/FormScreen';
 import { useForm } from '../form/useForm';
-import { Screen } from '../screen/Screen';
+import { PendingScreen } from '../screen/PendingScreen';
 
 interface PartyFormProps {
   partyType: PartyType;
@@ -108,9 +107,5 @@ export function PartyForm({ partyType, partyId, onSave }: PartyFormProps) {
       />
     );
   }
-  return (
-    <Screen title={title} headerKind="close">
-      <QueryView query={party}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={title} headerKind="close" query={party} />;
 }

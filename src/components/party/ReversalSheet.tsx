@@ -7,8 +7,8 @@ import { TextField } from '@/ui/fields/TextField';
 import { Sheet } from '@/ui/sheets/Sheet';
 import { Text } from '@/ui/Text';
 
-import { ShiftRequiredNotice } from './ShiftRequiredNotice';
-import { useIsShiftClosed } from './useIsShiftClosed';
+import { ShiftRequiredNotice } from '../shift/ShiftRequiredNotice';
+import { useIsShiftClosed } from '../shift/useIsShiftClosed';
 import { useCommand } from '../data/useCommand';
 import { useForm } from '../form/useForm';
 
@@ -47,7 +47,7 @@ export function ReversalSheet({ partyType, payment, onClose }: ReversalSheetProp
         placeholder={t('common.optional')}
         {...form.getFieldProps('note')}
       />
-      {isCash && isShiftClosed && <ShiftRequiredNotice />}
+      {isCash && isShiftClosed && <ShiftRequiredNotice message={t('customers.payment.shiftRequired')} />}
     </Sheet>
   );
 }

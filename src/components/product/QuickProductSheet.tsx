@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import * as v from 'valibot';
 
-import { hasErrorCode } from '@/domain/errors/DomainError';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import { useLocalization } from '@/i18n/useLocalization';
 import { createProduct } from '@/services/catalog/createProduct';
@@ -15,7 +13,7 @@ import { useBusiness } from '../contexts';
 import { useCommand } from '../data/useCommand';
 import { useForm } from '../form/useForm';
 import { VatRateChips } from '../form/VatRateChips';
-import { UpgradeSheet } from '../UpgradeSheet';
+import { useProductLimit } from './useProductLimit';
 
 const formSchema = v.pick(productInputSchema, ['name', 'vatRateBasisPoints']);
 
@@ -36,21 +34,16 @@ export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose
     name: initialName,
     vatRateBasisPoints: useBusiness().defaultVatRateBasisPoints,
   });
-  const [isUpgradeSheetOpen, setIsUpgradeSheetOpen] = useState(false);
+  const { runWithinLimit, upgradeSheet } = useProductLimit();
 
   async function submitProduct(fields: v.InferOutput<typeof formSchema>, salePrice: number) {
-    try {
-      const product = await saveProduct({
-        ...fields,
-        salePrice,
-        barcodes: barcode ? [{ code: barcode }] : [],
-      });
-      onClose();
-      await onCreate(product);
-    } catch (error) {
-      if (!hasErrorCode(error, 'productLimitReached')) throw error;
-      setIsUpgradeSheetOpen(true);
-    }
+    const product = await saveProduct({
+      ...fields,
+      salePrice,
+      barcodes: barcode ? [{ code: barcode }] : [],
+    });
+    onClose();
+    await onCreate(product);
   }
 
   return (
@@ -60,7 +53,9 @@ export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose
       caption={barcode ? `${t('sell.salePrice')} · ${isolateLeftToRight(barcode)}` : t('sell.salePrice')}
       submitLabel={t('common.save')}
       hasUnsavedChanges={form.isDirty}
-      onSubmit={(salePrice) => form.submitForm((fields) => submitProduct(fields, salePrice))}
+      onSubmit={(salePrice) =>
+        form.submitForm((fields) => runWithinLimit(() => submitProduct(fields, salePrice)))
+      }
       onClose={onClose}
     >
       <TextField
@@ -70,9 +65,7 @@ export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose
         {...form.getFieldProps('name')}
       />
       <VatRateChips {...form.getFieldProps('vatRateBasisPoints')} />
-      {isUpgradeSheetOpen && (
-        <UpgradeSheet reason="productLimit" onClose={() => setIsUpgradeSheetOpen(false)} />
-      )}
+      {upgradeSheet}
     </KeypadSheet>
   );
 }

@@ -9,7 +9,6 @@ import type { ReportsErrorCode } from './ReportsErrorCode';
 import type { SalesErrorCode } from './SalesErrorCode';
 import type { SellErrorCode } from './SellErrorCode';
 import type { SettingsErrorCode } from './SettingsErrorCode';
-import type { ShiftErrorCode } from './ShiftErrorCode';
 import type { StockErrorCode } from './StockErrorCode';
 import type { SyncErrorCode } from './SyncErrorCode';
 import type { TransferErrorCode } from './TransferErrorCode';
@@ -26,7 +25,6 @@ export type DomainErrorCode =
   | SalesErrorCode
   | SellErrorCode
   | SettingsErrorCode
-  | ShiftErrorCode
   | StockErrorCode
   | SyncErrorCode
   | TransferErrorCode;

@@ -1,6 +1,6 @@
+import { ButtonRow } from '@/components/ButtonRow';
 import Share from 'lucide-react-native/icons/share';
 import { use, useState } from 'react';
-import { View } from 'react-native';
 
 import { CorruptionHandlerContext } from '@/components/backup/CorruptionHandlerContext';
 import { useDependencies, useServiceContext } from '@/components/contexts';
@@ -50,19 +50,19 @@ export function CreateBackupAction({ task }: { task: LongTask }) {
       <Text role="alert" weight={500}>
         {t('backup.savedQuestion')}
       </Text>
-      <View style={layoutStyles.columns}>
+      <ButtonRow>
         <Button
           label={t('backup.notSaved')}
           variant="secondary"
-          style={layoutStyles.fill}
+
           onPress={() => setUnconfirmedBackup(null)}
         />
         <Button
           label={t('backup.saved')}
-          style={layoutStyles.fill}
+
           onPress={() => confirmExport(unconfirmedBackup)}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
 
-import { TotalHeadline } from './TotalHeadline';
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 
 /** Shows magnitudes, because a supplier return stores negative totals. */
 export function DeliveryTotal({ delivery }: { delivery: { netTotal: Money; vatTotal: Money } }) {
@@ -9,7 +9,7 @@ export function DeliveryTotal({ delivery }: { delivery: { netTotal: Money; vatTo
   const netTotal = Math.abs(delivery.netTotal);
   const vatTotal = Math.abs(delivery.vatTotal);
   return (
-    <TotalHeadline
+    <HeadlineAmount
       label={t('common.total')}
       value={formatMoney(netTotal + vatTotal)}
       caption={vatTotal === 0 ? undefined : t('purchasing.vatBreakdown', { netTotal, vatTotal })}

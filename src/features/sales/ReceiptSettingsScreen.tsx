@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useBusiness } from '@/components/contexts';
-import { QueryView } from '@/components/data/QueryView';
 import { useCommand } from '@/components/data/useCommand';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useForm } from '@/components/form/useForm';
 import { PaperWidthControl } from '@/components/receipt/PaperWidthControl';
 import { ReceiptPreview } from '@/components/receipt/ReceiptPreview';
-import { Screen } from '@/components/screen/Screen';
+import { PendingScreen } from '@/components/screen/PendingScreen';
 import { useLocalization } from '@/i18n/useLocalization';
 import { buildReceipt } from '@/services/receipts/buildReceipt';
 import {
@@ -69,9 +68,5 @@ export function ReceiptSettingsScreen() {
   const { t } = useLocalization();
   const paperWidthQuery = useServiceQuery(getPaperWidth);
   if (paperWidthQuery.data) return <ReceiptSettingsForm paperWidthMm={paperWidthQuery.data} />;
-  return (
-    <Screen title={t('sales.receipt')} headerKind="close">
-      <QueryView query={paperWidthQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={t('sales.receipt')} headerKind="close" query={paperWidthQuery} />;
 }

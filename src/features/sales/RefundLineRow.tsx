@@ -1,3 +1,4 @@
+import { formatLineName } from '@/i18n/formatLineName';
 import { clamp } from 'es-toolkit/math';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +9,6 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
-import { formatLineName } from '@/services/receipts/saleRows';
 import type { SaleDetailLine } from '@/services/sales/getSaleDetail';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
@@ -31,7 +31,7 @@ export function RefundLineRow({ line, quantity, amount, onChange }: RefundLineRo
   const localization = useLocalization();
   const { t, formatMoney, formatQuantity } = localization;
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
-  const name = formatLineName(line, localization);
+  const name = formatLineName(line, t);
   const limitText = t('sales.refund.limit', { quantity: formatQuantity(line.quantity, line.unit) });
   // Weighed goods usually come back whole, so one step selects all of them.
   const step = line.unit === 'piece' ? ONE_UNIT : line.quantity;

@@ -1,7 +1,6 @@
-import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import type { ScreenProps } from '@/components/navigation/Routes';
-import { Screen } from '@/components/screen/Screen';
+import { PendingScreen } from '@/components/screen/PendingScreen';
 import { useLocalization } from '@/i18n/useLocalization';
 import { getSaleDetail } from '@/services/sales/getSaleDetail';
 
@@ -11,9 +10,5 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>) {
   const { t } = useLocalization();
   const saleQuery = useServiceQuery(getSaleDetail, { saleId: route.params.saleId });
   if (saleQuery.data) return <RefundForm sale={saleQuery.data} />;
-  return (
-    <Screen title={t('common.documentTypes.refund')} headerKind="close">
-      <QueryView query={saleQuery}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={t('common.documentTypes.refund')} headerKind="close" query={saleQuery} />;
 }

@@ -1,8 +1,8 @@
+import { formatLineName } from '@/i18n/formatLineName';
 import { compact } from 'es-toolkit/array';
 
 import { useLocalization } from '@/i18n/useLocalization';
 import {
-  formatLineName,
   formatLinePrice,
   listBalanceRows,
   listPaymentRows,
@@ -26,7 +26,7 @@ export function SaleAmounts({ sale }: { sale: SaleDetail }) {
     return (
       <ListRow
         key={line.lineNumber}
-        title={formatLineName(line, localization)}
+        title={formatLineName(line, t)}
         subtitle={compact([formatLinePrice(line, localization), discountText]).join(' · ')}
         value={formatMoney(line.lineTotal)}
       />

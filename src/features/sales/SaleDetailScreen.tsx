@@ -33,7 +33,7 @@ export function SaleDetailScreen({ route }: ScreenProps<'SaleDetail'>) {
             <ScrollContent>
               <HeadlineAmount
                 label={localization.formatRelativeDateTime(sale.occurredAt)}
-                amount={sale.paidTotal}
+                value={localization.formatMoney(sale.paidTotal)}
               >
                 {sale.reversalStatus && <ReversalBadge status={sale.reversalStatus} />}
               </HeadlineAmount>

@@ -7,7 +7,7 @@ import { calculateLineAmount } from '@/domain/salePricing';
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { useCartStore } from './cart/CartProvider';
-import { formatLineName } from './cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import { DiscountSheet } from './sheets/DiscountSheet';
 import { HeldCartsSheet } from './sheets/HeldCartsSheet';
 import { LineMenuSheet } from './sheets/LineMenuSheet';

@@ -12,7 +12,7 @@ import type { ProductSummary } from '@/services/catalog/productSummary';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 import { useCartStore } from './cart/CartProvider';
-import { formatLineName } from './cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from './SellSheets';
 
 /** A scanned code that added nothing to the cart. */

@@ -1,4 +1,4 @@
-import { useBusiness, useIsOwner, useServiceContext } from '@/components/contexts';
+import { useIsOwner, useIsOwnerDevice } from '@/components/contexts';
 import { Screen } from '@/components/screen/Screen';
 import { useLocalization } from '@/i18n/useLocalization';
 import { ScrollContent } from '@/ui/ScrollContent';
@@ -14,7 +14,7 @@ import { StaffSection } from './StaffSection';
 export function SettingsScreen() {
   const { t } = useLocalization();
   const isOwner = useIsOwner();
-  const isOwnerDevice = useBusiness().ownerDeviceId === useServiceContext().deviceId;
+  const isOwnerDevice = useIsOwnerDevice();
   return (
     <Screen title={t('common.tabs.Settings')} headerKind="tab">
       <ScrollContent>

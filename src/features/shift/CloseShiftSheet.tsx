@@ -57,7 +57,7 @@ export function CloseShiftSheet({
         </>
       }
     >
-      <HeadlineAmount label={t('shift.countedCash')} amount={countedCash}>
+      <HeadlineAmount label={t('shift.countedCash')} value={formatMoney(countedCash)}>
         <Badge {...describeDifference(difference, t)} />
       </HeadlineAmount>
       <RowGroup>

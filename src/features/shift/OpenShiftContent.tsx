@@ -21,11 +21,11 @@ const MOVEMENT_BUTTONS = [
 ] as const;
 
 export function OpenShiftContent({ summary }: { summary: ShiftSummary }) {
-  const { t } = useLocalization();
+  const { t, formatMoney } = useLocalization();
   const [movementType, setMovementType] = useState<CashMovementType | null>(null);
   return (
     <ScrollContent>
-      <HeadlineAmount label={t('shift.expectedInDrawer')} amount={summary.expectedCash}>
+      <HeadlineAmount label={t('shift.expectedInDrawer')} value={formatMoney(summary.expectedCash)}>
         <OpenSinceBadge openedAt={summary.openedAt} />
       </HeadlineAmount>
       <ButtonRow>

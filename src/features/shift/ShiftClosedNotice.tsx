@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
-import { useBusiness, useServiceContext } from '@/components/contexts';
+import { useIsOwnerDevice } from '@/components/contexts';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Notice } from '@/ui/Notice';
 
@@ -9,7 +9,7 @@ import { Notice } from '@/ui/Notice';
 export function ShiftClosedNotice() {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const isOwnerDevice = useBusiness().ownerDeviceId === useServiceContext().deviceId;
+  const isOwnerDevice = useIsOwnerDevice();
   if (isOwnerDevice) return <BackupReminder />;
   return (
     <Notice

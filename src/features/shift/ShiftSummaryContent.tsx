@@ -30,7 +30,7 @@ export function ShiftSummaryContent({ summary, notice }: ShiftSummaryContentProp
     <ScrollContent>
       <HeadlineAmount
         label={t(countedCash === null ? 'shift.expectedInDrawer' : 'shift.countedCash')}
-        amount={countedCash ?? expectedCash}
+        value={formatMoney(countedCash ?? expectedCash)}
       >
         <Badge {...describeShiftStatus(summary, t)} />
       </HeadlineAmount>

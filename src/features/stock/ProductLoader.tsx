@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
-import { Screen } from '@/components/screen/Screen';
+import { PendingScreen } from '@/components/screen/PendingScreen';
 import type { ScreenHeaderProps } from '@/components/screen/ScreenHeader';
 import { getProductDetail, type ProductDetail } from '@/services/catalog/getProductDetail';
 
@@ -12,13 +11,8 @@ interface ProductLoaderProps extends ScreenHeaderProps {
   children: (product: ProductDetail) => ReactNode;
 }
 
-/** Shows the loading and error states under a header, so that both have a way back. */
 export function ProductLoader({ productId, children, ...headerProps }: ProductLoaderProps) {
   const product = useServiceQuery(getProductDetail, { productId });
   if (product.data) return children(product.data);
-  return (
-    <Screen {...headerProps}>
-      <QueryView query={product}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen {...headerProps} query={product} />;
 }

@@ -18,7 +18,6 @@ export const sell: Translation<typeof source, 'ar'> = {
   showCart: 'عرض السلة',
   emptyCart: 'السلة فارغة',
   emptyCartHint: 'امسح صنفًا أو ابحث عنه أو اختره لتبدأ البيع.',
-  packName: '{{name}}، عبوة {{packSize}}',
   lineAdded: 'أُضيف {{name}}',
   lineAddedWithTotal: 'أُضيف {{name}}. الإجمالي {{total, money}}',
   lineRemoved: 'أُزيل {{name}}',

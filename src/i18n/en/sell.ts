@@ -15,7 +15,6 @@ export const sell = {
   showCart: 'Show cart',
   emptyCart: 'The cart is empty',
   emptyCartHint: 'Scan, search or tap a product to start a sale.',
-  packName: '{{name}}, pack of {{packSize}}',
   lineAdded: '{{name}} added',
   lineAddedWithTotal: '{{name}} added. Total {{total, money}}',
   lineRemoved: '{{name}} removed',

@@ -18,7 +18,6 @@ export const sell: Translation<typeof source, 'es'> = {
   showCart: 'Ver cesta',
   emptyCart: 'La cesta está vacía',
   emptyCartHint: 'Escanea, busca o toca un producto para empezar.',
-  packName: '{{name}}, paquete de {{packSize}}',
   lineAdded: 'Añadido: {{name}}',
   lineAddedWithTotal: 'Añadido: {{name}}. Total {{total, money}}',
   lineRemoved: 'Quitado: {{name}}',

@@ -18,7 +18,6 @@ export const sell: Translation<typeof source, 'tr'> = {
   showCart: 'Sepeti göster',
   emptyCart: 'Sepet boş',
   emptyCartHint: 'Satışa başlamak için ürün okutun, arayın ya da seçin.',
-  packName: '{{name}}, {{packSize}} adetlik paket',
   lineAdded: '{{name}} eklendi',
   lineAddedWithTotal: '{{name}} eklendi. Toplam {{total, money}}',
   lineRemoved: '{{name}} çıkarıldı',

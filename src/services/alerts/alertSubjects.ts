@@ -7,7 +7,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 
 import { getCurrentDate } from '../getCurrentDate';
 import type { ServiceContext } from '../ServiceContext';
-import { buildStockFilterConditions } from '../stock/buildStockFilterConditions';
+import { buildStockFilterConditions, IS_ACTIVE_BY_PRIMARY_KEY } from '../stock/buildStockFilterConditions';
 
 const NAMED_PRODUCT_LIMIT = 5;
 
@@ -56,7 +56,7 @@ export async function groupProductsByStockLevel(
     .selectFrom('product')
     .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
     .select(['name', sql<number>`count(*) over ()`.as('productCount')])
-    .where('isArchived', '=', 0)
+    .where(IS_ACTIVE_BY_PRIMARY_KEY)
     // A product without a threshold has not opted in to stock alerts.
     .where('lowStockThreshold', '>', 0)
     .where(buildStockFilterConditions(getCurrentDate(clock))[filter])
@@ -73,7 +73,8 @@ export async function countAlertedProducts({ database, clock }: ServiceContext):
     .selectFrom('product')
     .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
     .select(({ fn }) => fn.countAll<number>().as('productCount'))
-    .where(sql<SqlBool>`not isArchived and (${low} or ${out} or ${expiring} or ${expired})`)
+    .where(IS_ACTIVE_BY_PRIMARY_KEY)
+    .where(sql<SqlBool>`(${low} or ${out} or ${expiring} or ${expired})`)
     .executeTakeFirstOrThrow();
   return productCount;
 }

@@ -1,3 +1,4 @@
+import { formatLineName } from '@/i18n/formatLineName';
 import { compact } from 'es-toolkit/array';
 
 import { ONE_UNIT } from '@/domain/quantity';
@@ -5,7 +6,6 @@ import type { Localization } from '@/i18n/createLocalization';
 
 import type { Receipt, ReceiptRow } from './Receipt';
 import {
-  formatLineName,
   formatLinePrice,
   formatReceiptTitle,
   listBalanceRows,
@@ -57,7 +57,7 @@ function buildLineRows(line: SaleDetailLine, localization: Localization): Receip
   return compact<ReceiptRow | false>([
     {
       style: 'plain',
-      label: formatLineName(line, localization),
+      label: formatLineName(line, t),
       value: formatMoney(lineTotal + discountAmount),
     },
     !isSinglePiece && { style: 'detail', label: formatLinePrice(line, localization) },

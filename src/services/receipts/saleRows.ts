@@ -23,11 +23,6 @@ export function formatReceiptTitle(receiptNumber: string, localization: Localiza
   });
 }
 
-export function formatLineName({ name, packSize }: SaleDetailLine, { t }: Localization): string {
-  if (name === '') return t('common.amountOnlyLine');
-  return packSize > 1 ? t('sales.packName', { name, packSize }) : name;
-}
-
 /** Returns the quantity and unit price of line, such as `2 × €1.19`. */
 export function formatLinePrice(line: SaleDetailLine, { formatQuantity, formatMoney }: Localization): string {
   return `${formatQuantity(Math.abs(line.quantity), line.unit)} × ${formatMoney(line.unitPrice)}`;

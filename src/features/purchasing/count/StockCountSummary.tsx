@@ -8,7 +8,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { useTheme } from '@/ui/theme';
 import { ValueRow } from '@/ui/ValueRow';
 
-import { TotalHeadline } from '../TotalHeadline';
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 
 function sumValueDifferences(differences: StockCountReview['differences']) {
   return sumBy(differences, (difference) => difference.valueDifference);
@@ -33,7 +33,7 @@ export function StockCountSummary({ review }: { review: StockCountReview }) {
 
   return (
     <>
-      <TotalHeadline
+      <HeadlineAmount
         label={t('purchasing.count.netDifference')}
         value={formatSignedMoney(netValue)}
         valueColor={netValue < 0 ? theme.tones.red.text : undefined}

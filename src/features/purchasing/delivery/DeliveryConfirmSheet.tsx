@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useCommand } from '@/components/data/useCommand';
 import { TextSheet } from '@/components/form/TextSheet';
-import { ShiftRequiredNotice } from '@/components/party/ShiftRequiredNotice';
-import { useIsShiftClosed } from '@/components/party/useIsShiftClosed';
+import { ShiftRequiredNotice } from '@/components/shift/ShiftRequiredNotice';
+import { useIsShiftClosed } from '@/components/shift/useIsShiftClosed';
 import { SupplierField } from '@/components/supplier/SupplierField';
 import { DELIVERY_METHODS } from '@/domain/deliveryPricing';
 import { noteSchema } from '@/domain/inputSchemas';
@@ -62,7 +62,7 @@ export function DeliveryConfirmSheet({ documentType, draft, onConfirm, onClose }
             value={draft.method}
             onChange={(method) => updateDraft({ draftId, method })}
           />
-          {needsShift && <ShiftRequiredNotice />}
+          {needsShift && <ShiftRequiredNotice message={t('customers.payment.shiftRequired')} />}
           <SupplierField
             value={draft.supplierId}
             error={needsSupplier ? t('errors.supplierRequired') : undefined}

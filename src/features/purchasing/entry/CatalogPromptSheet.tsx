@@ -1,6 +1,6 @@
 import { useCommand } from '@/components/data/useCommand';
 import { QuickProductSheet } from '@/components/product/QuickProductSheet';
-import { normalizeDigits } from '@/domain/decimalText';
+import { extractTypedBarcode } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
 import { reactivateProduct } from '@/services/catalog/archiveProduct';
 import type { ProductSummary } from '@/services/catalog/productSummary';
@@ -10,12 +10,10 @@ export type CatalogPrompt =
   | { type: 'create'; barcode?: string; initialName?: string }
   | { type: 'reactivate'; product: ProductSummary };
 
-/** A query of 8 to 14 digits becomes the new product's barcode, and any other query its name. */
+/** A typed barcode becomes the new product's barcode, and any other query its name. */
 export function buildCreationPrompt(query: string): CatalogPrompt {
-  const barcode = normalizeDigits(query.trim());
-  return /^\d{8,14}$/.test(barcode)
-    ? { type: 'create', barcode }
-    : { type: 'create', initialName: query.trim() };
+  const barcode = extractTypedBarcode(query);
+  return barcode === null ? { type: 'create', initialName: query.trim() } : { type: 'create', barcode };
 }
 
 interface CatalogPromptSheetProps {

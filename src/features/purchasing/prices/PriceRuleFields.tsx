@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { FieldRow } from '@/components/form/FieldRow';
 
 import { listCashRoundingSteps } from '@/domain/currency';
 import { parseInput } from '@/domain/parseInput';
@@ -6,7 +6,6 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { marginSchema } from '@/services/pricing/priceChangeInputSchema';
 import { NumberField } from '@/ui/fields/NumberField';
 import { SelectField } from '@/ui/fields/SelectField';
-import { layoutStyles } from '@/ui/layoutStyles';
 
 import { PRICE_METHODS, type PriceMethod, type PriceRuleForm } from './priceRuleForm';
 
@@ -41,14 +40,13 @@ export function PriceRuleFields({ form, onChange }: PriceRuleFieldsProps) {
           onChange({ ...form, method, value: PRICE_METHODS[method].type === type ? form.value : null })
         }
       />
-      <View style={layoutStyles.columns}>
+      <FieldRow>
         <NumberField
           label={t(`purchasing.prices.values.${type}`)}
           kind={numberKind}
           value={form.value}
           placeholder={t('purchasing.prices.valuePlaceholder')}
           onChange={changeValue}
-          style={layoutStyles.fill}
         />
         <SelectField
           label={t('purchasing.prices.rounding')}
@@ -58,9 +56,8 @@ export function PriceRuleFields({ form, onChange }: PriceRuleFieldsProps) {
           }))}
           value={form.roundingStep}
           onChange={(roundingStep) => onChange({ ...form, roundingStep })}
-          style={layoutStyles.fill}
         />
-      </View>
+      </FieldRow>
     </>
   );
 }

@@ -19,7 +19,7 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { useCartState, useCartStore } from './CartProvider';
-import { formatLineName } from './formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from '../SellSheets';
 
 interface CartFooterProps {

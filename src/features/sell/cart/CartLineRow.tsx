@@ -8,7 +8,7 @@ import { Badge } from '@/ui/Badge';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import { formatLineName } from './formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import { QuantityStepper } from './QuantityStepper';
 import { StockWarning } from './StockWarning';
 import type { OpenSellSheet } from '../SellSheets';

@@ -14,7 +14,7 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { useCartStore } from './CartProvider';
-import { formatLineName } from './formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 
 export function QuantityStepper({ line, onEdit }: { line: CartLine; onEdit: () => void }) {
   const theme = useTheme();

@@ -1,9 +1,7 @@
-import { View } from 'react-native';
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
-import { FittedText } from '@/ui/FittedText';
-import { Text } from '@/ui/Text';
 
 interface PaymentTotalProps {
   total: Money;
@@ -18,18 +16,10 @@ export function PaymentTotal({ total, vatTotal, roundingAmount }: PaymentTotalPr
     roundingAmount !== 0 && t('sell.cashRounding', { amount: formatSignedMoney(roundingAmount) }),
   ].filter(Boolean);
   return (
-    <View accessible>
-      <Text variant="secondary" align="center">
-        {t('common.total')}
-      </Text>
-      <FittedText variant="amount" align="center">
-        {formatMoney(total + roundingAmount)}
-      </FittedText>
-      {notes.length > 0 && (
-        <Text variant="secondary" align="center">
-          {notes.join(' · ')}
-        </Text>
-      )}
-    </View>
+    <HeadlineAmount
+      label={t('common.total')}
+      value={formatMoney(total + roundingAmount)}
+      caption={notes.join(' · ')}
+    />
   );
 }

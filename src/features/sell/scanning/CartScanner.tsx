@@ -2,7 +2,7 @@ import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { useCartState } from '../cart/CartProvider';
-import { formatLineName } from '../cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 
 interface CartScannerProps {
   onScan: (code: string) => unknown;

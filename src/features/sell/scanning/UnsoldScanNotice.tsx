@@ -1,3 +1,4 @@
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { useIsOwner } from '@/components/contexts';
 import { useCommand } from '@/components/data/useCommand';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
@@ -25,6 +26,7 @@ export function UnsoldScanNotice({
   const { t } = useLocalization();
   const isOwner = useIsOwner();
   const reactivate = useCommand(reactivateProduct);
+  const { runWithinLimit, upgradeSheet } = useProductLimit();
   const startAmountLine = useAmountLine(openSheet);
   const message = archivedProduct
     ? t('sell.productArchived', { name: archivedProduct.name })
@@ -40,9 +42,15 @@ export function UnsoldScanNotice({
       };
     return {
       label: t('sell.reactivate'),
-      onPress: () => reactivate({ productId: archivedProduct.id }).then(() => addCode(code)),
+      onPress: () =>
+        runWithinLimit(() => reactivate({ productId: archivedProduct.id }).then(() => addCode(code))),
     };
   }
 
-  return <Notice tone="yellow" message={message} action={getAction()} />;
+  return (
+    <>
+      <Notice tone="yellow" message={message} action={getAction()} />
+      {upgradeSheet}
+    </>
+  );
 }

@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/sheets/Sheet';
 
-import { formatLineName } from '../cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useSwitchCart } from '../cart/useSwitchCart';
 
 export function HeldCartsSheet({ onClose }: { onClose: () => void }) {

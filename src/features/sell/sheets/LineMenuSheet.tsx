@@ -9,7 +9,7 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { MenuSheet } from '@/ui/sheets/MenuSheet';
 
 import { useCartStore } from '../cart/CartProvider';
-import { formatLineName } from '../cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from '../SellSheets';
 
 export function LineMenuSheet({ line, openSheet }: { line: CartLine; openSheet: OpenSellSheet }) {

@@ -6,7 +6,7 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
-import { formatLineName } from '../cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 
 interface PriceSheetProps {
   line: NewCartLine;

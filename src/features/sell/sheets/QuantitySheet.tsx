@@ -8,7 +8,7 @@ import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
-import { formatLineName } from '../cart/formatLineName';
+import { formatLineName } from '@/i18n/formatLineName';
 
 interface QuantitySheetProps {
   line: NewCartLine;

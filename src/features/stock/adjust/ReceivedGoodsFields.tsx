@@ -8,7 +8,7 @@ import { SelectField } from '@/ui/fields/SelectField';
 import { RowGroup } from '@/ui/RowGroup';
 import { ValueRow } from '@/ui/ValueRow';
 
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import type { AdjustmentFieldsProps } from './adjustmentForm';
 
 export function ReceivedGoodsFields({ form, product }: AdjustmentFieldsProps) {

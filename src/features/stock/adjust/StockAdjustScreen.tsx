@@ -9,7 +9,7 @@ import type { Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductDetail } from '@/services/catalog/getProductDetail';
 import { NumberField } from '@/ui/fields/NumberField';
-import { TextField } from '@/ui/fields/TextField';
+import { NoteField } from '@/components/form/NoteField';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -78,11 +78,7 @@ function StockAdjustForm({ product }: { product: ProductDetail }) {
       {reason === 'damage' && product.batches.length > 1 && (
         <BatchSelectField form={form} product={product} />
       )}
-      <TextField
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </FormScreen>
   );
 }

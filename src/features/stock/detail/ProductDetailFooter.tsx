@@ -7,7 +7,7 @@ import { reactivateProduct } from '@/services/catalog/archiveProduct';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
 
-import { useProductLimit } from '../useProductLimit';
+import { useProductLimit } from '@/components/product/useProductLimit';
 
 export function ProductDetailFooter({ product }: { product: ProductSummary }) {
   const { t } = useLocalization();

@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { DateSheet } from '@/ui/sheets/DateSheet';
 
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import type { ProductFormValues } from './productFormValues';
 
 type DraftBatch = ProductFormValues['batches'][number];

@@ -7,7 +7,7 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { Sheet } from '@/ui/sheets/Sheet';
 import { Text } from '@/ui/Text';
 
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import { BarcodeField } from './BarcodeField';
 
 interface ExtraBarcodeSheetProps {

@@ -6,7 +6,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import { ExtraBarcodesField } from './ExtraBarcodesField';
 import { IconField } from './IconField';
 import type { ProductFieldsProps } from './ProductFieldsProps';

@@ -6,7 +6,7 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { Notice } from '@/ui/Notice';
 
 import { CategoryField } from '../categories/CategoryField';
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import type { ProductFieldsProps } from './ProductFieldsProps';
 
 export function PriceFields({ form, product }: ProductFieldsProps) {

@@ -7,7 +7,7 @@ import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductDetail } from '@/services/catalog/getProductDetail';
 import { TextField } from '@/ui/fields/TextField';
 
-import { useProductLimit } from '../useProductLimit';
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { BarcodeField } from './BarcodeField';
 import { DeleteProductButton } from './DeleteProductButton';
 import { OptionalFields } from './OptionalFields';

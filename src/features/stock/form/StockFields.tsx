@@ -6,7 +6,7 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-import { FieldRow } from '../FieldRow';
+import { FieldRow } from '@/components/form/FieldRow';
 import { BatchesField } from './BatchesField';
 import type { ProductFieldsProps } from './ProductFieldsProps';
 

@@ -13,8 +13,6 @@ import { EXPIRY_WARNING_DAY_COUNT } from '@/domain/stockStatus';
 import type { ServiceContext } from '../../ServiceContext';
 import { requireReportAccess } from '../reportAccess';
 
-export const SLOW_MOVING_DAY_COUNT = 30;
-
 interface ProductStock {
   productId: string;
   productName: string;
