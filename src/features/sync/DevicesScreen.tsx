@@ -55,7 +55,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
             onPress={() => navigation.navigate('InviteDevice')}
           />
         ) : (
-          <Button icon={RefreshCw} label={t('settings.sync')} onPress={() => navigation.navigate('Sync')} />
+          <Button
+            icon={RefreshCw}
+            label={t('sync.devices.syncNow')}
+            onPress={() => navigation.navigate('Sync')}
+          />
         )}
       </ScreenFooter>
       {sheet && <DeviceSheets {...sheet} onChange={setSheet} />}

@@ -128,6 +128,7 @@ export const sync: Translation<typeof source, 'ar'> = {
     removeMessage:
       'لن تصله تحديثات، ويُقيَّد نقد صندوقه على الخزنة أو البنك. زامن أولًا إن أمكن لتصلك كل مبيعاته.',
     removeWarning: 'لا تُمحى نسخة بياناتك من ذلك الهاتف. احذف التطبيق منه.',
+    syncNow: 'زامن الآن',
   },
   invite: {
     title: 'أضف هاتف الكاشير',

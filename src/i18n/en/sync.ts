@@ -93,6 +93,7 @@ export const sync = {
     removeMessage:
       'It gets no more updates, and its drawer’s cash is booked to the safe or bank. Sync first if you can, so that you have all its sales.',
     removeWarning: 'The copy of your data on that phone is not erased. Uninstall the app there.',
+    syncNow: 'Sync now',
   },
   invite: {
     title: 'Add a cashier’s phone',

@@ -105,6 +105,7 @@ export const sync: Translation<typeof source, 'es'> = {
     removeMessage:
       'No recibirá más cambios y el efectivo de su caja pasa a caja fuerte o banco. Si puedes, sincroniza antes para tener todas sus ventas.',
     removeWarning: 'La copia de tus datos en ese teléfono no se borra. Desinstala la app allí.',
+    syncNow: 'Sincronizar ahora',
   },
   invite: {
     title: 'Añade el teléfono de un cajero',

@@ -99,6 +99,7 @@ export const sync: Translation<typeof source, 'tr'> = {
     removeMessage:
       'Artık güncelleme almaz, kasasındaki para ana kasaya veya bankaya yazılır. Tüm satışları sizde olsun diye mümkünse önce eşitleyin.',
     removeWarning: 'O telefondaki veri kopyası silinmez. Uygulamayı oradan kaldırın.',
+    syncNow: 'Şimdi eşitle',
   },
   invite: {
     title: 'Kasiyer telefonu ekleyin',
