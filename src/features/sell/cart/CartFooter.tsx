@@ -60,7 +60,7 @@ export function CartFooter({ openSheet, viewToggle }: CartFooterProps) {
         />
       )}
       {hasLines && (
-        <View style={layoutStyles.columns}>
+        <View style={layoutStyles.row}>
           {viewToggle && (
             <Touchable
               label={t(viewToggle.isCartVisible ? 'sell.showProducts' : 'sell.showCart')}
@@ -95,11 +95,13 @@ export function CartFooter({ openSheet, viewToggle }: CartFooterProps) {
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 56,
     minHeight: 56,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: 6,
-    paddingHorizontal: 18,
+    paddingHorizontal: 14,
     paddingVertical: 4,
     borderRadius: RADIUS.medium,
   },

@@ -16,6 +16,9 @@ import type { OpenSellSheet } from '../SellSheets';
 const MINIMUM_NAME_WIDTH = 76;
 const PRICE_CHARACTER_WIDTH = 8;
 
+/** On a narrower screen, the total sits above the stepper. */
+const MINIMUM_THREE_COLUMN_WIDTH = 350;
+
 export const CartLineRow = memo(function CartLineRow({
   line,
   openSheet,
@@ -24,7 +27,7 @@ export const CartLineRow = memo(function CartLineRow({
   openSheet: OpenSellSheet;
 }) {
   const { t, formatMoney, formatUnitPrice } = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const name = formatLineName(line, t);
   const discountAmount = calculateLineDiscount(line);
   // When the unit price does not fit beside the stepper, the stepper and the total move to a second row.
@@ -48,7 +51,7 @@ export const CartLineRow = memo(function CartLineRow({
           {line.productId !== null && <StockWarning productId={line.productId} />}
         </View>
       </Touchable>
-      <View style={styles.figures}>
+      <View style={width < MINIMUM_THREE_COLUMN_WIDTH ? styles.stackedFigures : styles.figures}>
         <QuantityStepper line={line} onEdit={() => openSheet({ type: 'quantity', line })} />
         <Text weight={600} align="end" style={styles.total}>
           {formatMoney(calculateLineSubtotal(line))}
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginStart: 'auto',
   },
+  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2, marginStart: 'auto' },
   total: { minWidth: 56 },
 });

@@ -24,7 +24,7 @@ import type { OpenSellSheet } from '../SellSheets';
 import { useAmountLine } from '../useAmountLine';
 
 const FAVORITES = 'favorites';
-const PREFERRED_TILE_WIDTH = 124;
+const MINIMUM_COLUMN_WIDTH = 116;
 
 interface TileGridProps {
   width: number;
@@ -88,7 +88,7 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
         {(rows) => (
           <FlashList
             data={['amount' as const, ...(isOwner && group === null ? ['newProduct' as const] : []), ...rows]}
-            numColumns={Math.max(Math.round(width / (PREFERRED_TILE_WIDTH * fontScale)), 2)}
+            numColumns={Math.max(Math.floor(width / (MINIMUM_COLUMN_WIDTH * fontScale)), 2)}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
             renderItem={({ item }) => renderTile(item)}
             onEndReached={() => loadNextPage(products)}
