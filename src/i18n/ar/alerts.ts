@@ -8,7 +8,7 @@ export const alerts: Translation<typeof source, 'ar'> = {
   expiryTitle: 'تواريخ الصلاحية',
   expiryRule: 'قبل سبعة أيام وفي اليوم نفسه',
   lowStockTitle: 'النواقص',
-  lowStockRule: 'الأصناف التي بلغت حد التنبيه',
+  lowStockRule: 'الأصناف التي بلغت حد النقص',
   expiresToday: 'ينتهي اليوم: {{names}}',
   expiresSoon: 'ينتهي خلال 7 أيام: {{names}}',
   low: 'قارب على النفاد: {{names}}',

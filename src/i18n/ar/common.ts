@@ -47,7 +47,7 @@ export const common: Translation<typeof source, 'ar'> = {
   startupFailed: 'تعذّر فتح متجرك',
   renderFailed: 'توقفت هذه الشاشة عن العمل',
   nothingDeleted: 'لم يُحذف أي شيء.',
-  ownerOnlyTitle: 'لصاحب المتجر فقط',
+  ownerOnlyTitle: 'للمالك فقط',
   tabs: {
     Sell: 'البيع',
     Stock: 'المخزون',
@@ -134,7 +134,7 @@ export const common: Translation<typeof source, 'ar'> = {
     databaseCorrupt: 'ملف بيانات المتجر تالف.',
     databaseTooNew: 'حُفظت هذه البيانات بإصدار أحدث من التطبيق. حدّث التطبيق لفتحها.',
     operationCanceled: 'تم الإلغاء ولم يتغير شيء.',
-    ownerRoleRequired: 'هذا الإجراء متاح لصاحب المتجر فقط.',
+    ownerRoleRequired: 'هذا الإجراء متاح للمالك فقط.',
     proRequired: 'هذه الميزة تتطلب Pro.',
     productLimitReached: 'النسخة المجانية تتسع حتى {{limit}} صنف.',
     barcodeInUse: 'الباركود مستخدم للصنف {{productName}}',

@@ -5,7 +5,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
   methods: {
     cash: 'من الصندوق',
     transfer: 'من البنك',
-    credit: 'على الحساب',
+    credit: 'آجل',
   },
   delivery: {
     title: 'استلام بضاعة',
@@ -37,7 +37,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     setupTitle: 'اجرد وأنت تبيع',
     setupMessage: 'امسح رفًّا بعد رف وتوقف متى شئت. تُحتسب المبيعات التي تتم أثناء الجرد.',
     scope: 'نطاق الجرد',
-    wholeShop: 'المحل كله',
+    wholeShop: 'كل المتجر',
     start: 'بدء الجرد',
     countedTab: 'تم جرده {{total, integer}}',
     uncountedTab: 'لم يُجرد {{total, integer}}',
@@ -192,7 +192,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     useSuggestedPrice: 'بِع بسعر {{price, money}}',
   },
   errors: {
-    supplierRequired: 'اختر مورّدًا للشراء على الحساب.',
+    supplierRequired: 'اختر مورّدًا للشراء بالآجل.',
     countedProductUntracked: 'لا يمكن جرد {{productName}} لأن مخزونه غير متتبَّع.',
     productOutsideCount: '{{productName}} ليس ضمن الفئة التي تجردها.',
     lineProductArchived: 'تم حذف {{productName}}. أزل سطره أولًا.',

@@ -64,7 +64,7 @@ export const reports: Translation<typeof source, 'ar'> = {
     incomeAndCosts: 'الإيرادات والتكاليف',
   },
   hints: {
-    creditSign: 'علامة السالب تعني دائن',
+    creditSign: 'علامة السالب تعني دائنًا',
     incomeAndCosts: 'ما سُجِّل في هذا التطبيق فقط',
     expiring: 'منتهٍ أو ينتهي خلال {{dayCount}} أيام، بالتكلفة',
     slowMoving: 'لم يُبع منذ {{dayCount}} يومًا أو أكثر',

@@ -52,7 +52,7 @@ export const stock: Translation<typeof source, 'ar'> = {
     scan: 'مسح الباركود',
     manual: 'إدخال يدوي',
     staffTitle: 'لا أصناف بعد',
-    staffMessage: 'تظهر الأصناف هنا بعد أن يضيفها صاحب المحل.',
+    staffMessage: 'تظهر الأصناف هنا بعد أن يضيفها المالك.',
   },
   fields: {
     barcode: 'الباركود',
@@ -113,8 +113,8 @@ export const stock: Translation<typeof source, 'ar'> = {
     margin: 'الهامش',
     discardBatch: 'إتلاف الدفعة',
     batchDiscarded: 'تم شطب الدفعة المنتهية',
-    archived: 'هذا الصنف محذوف. يمكن بيعه من جديد بعد إعادة تفعيله.',
-    reactivate: 'إعادة تفعيل الصنف',
+    archived: 'هذا الصنف محذوف. يمكن بيعه من جديد بعد استعادته.',
+    reactivate: 'استعادة الصنف',
   },
   history: {
     title: 'السجل',

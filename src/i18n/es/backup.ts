@@ -38,7 +38,7 @@ export const backup: Translation<typeof source, 'es'> = {
     snapshot: 'Copia del cierre de caja',
   },
   guide: {
-    title: 'Recupera tu negocio',
+    title: 'Restaura tu negocio',
     find: {
       title: 'Busca tu última copia',
       hint: 'Un zip con «backup» en el nombre, en tu Drive, correo o chats.',
@@ -86,7 +86,8 @@ export const backup: Translation<typeof source, 'es'> = {
   errors: {
     backupUnrecognized: 'Este archivo no es una copia de seguridad de esta app.',
     backupDamaged: 'Esta copia está dañada o incompleta. Descárgala o envíala de nuevo, o usa otra.',
-    backupTooNew: 'Esta copia se hizo con una versión más nueva de la app. Actualízala para restaurarla.',
+    backupTooNew:
+      'Esta copia se hizo con una versión más nueva de la app. Actualiza la app para restaurarla.',
     backupTooLarge:
       'Este archivo es demasiado grande. Una copia puede ocupar hasta {{limitMegabytes, integer}} MB.',
     backupInflatesTooFar: 'Al descomprimirse, este archivo ocupa más de lo que admite una copia.',

@@ -47,7 +47,7 @@ export const common: Translation<typeof source, 'es'> = {
   startupFailed: 'No se pudo abrir tu tienda',
   renderFailed: 'Esta pantalla dejó de funcionar',
   nothingDeleted: 'No se ha borrado nada.',
-  ownerOnlyTitle: 'Solo para el propietario',
+  ownerOnlyTitle: 'Solo para el dueño',
   tabs: {
     Sell: 'Vender',
     Stock: 'Inventario',
@@ -128,7 +128,7 @@ export const common: Translation<typeof source, 'es'> = {
     databaseCorrupt: 'El archivo de datos de la tienda está dañado.',
     databaseTooNew: 'Estos datos se guardaron con una versión más nueva. Actualiza la app para abrirlos.',
     operationCanceled: 'Cancelado. No se cambió nada.',
-    ownerRoleRequired: 'Solo el propietario puede hacer esto.',
+    ownerRoleRequired: 'Solo el dueño puede hacer esto.',
     proRequired: 'Esto requiere Pro.',
     productLimitReached: 'La versión gratuita admite hasta {{limit}} productos.',
     barcodeInUse: 'Este código ya lo usa {{productName}}',
@@ -143,6 +143,6 @@ export const common: Translation<typeof source, 'es'> = {
     tenderedBelowAmount: 'El efectivo recibido es menor que el importe.',
     customerRequired: 'Elige un cliente para fiar.',
     creditLimitExceeded:
-      '{{customerName}} debería {{newBalance, money}}, por encima del límite de {{creditLimit, money}}.',
+      '{{customerName}} pasaría a deber {{newBalance, money}}, por encima del límite de {{creditLimit, money}}.',
   },
 };

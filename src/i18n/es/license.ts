@@ -17,7 +17,7 @@ export const license: Translation<typeof source, 'es'> = {
     reports: 'Todos los informes',
     reportsDetail: 'Productos, IVA, libro mayor y más',
     documents: 'PDF sin marca de agua',
-    documentsDetail: 'Listos para tu contable',
+    documentsDetail: 'Listos para tu contador',
   },
   purchase: 'Obtener Pro',
   restore: 'Restaurar compras',
@@ -30,7 +30,7 @@ export const license: Translation<typeof source, 'es'> = {
   active: 'Pro está activo',
   activeMessage: 'Gracias. Tus otros teléfonos lo recibirán al sincronizar.',
   errors: {
-    storeUnavailable: 'Tienda no disponible',
+    storeUnavailable: 'Compra no disponible',
     licenseKeyInvalid: 'Esta clave no es válida para este negocio. Comprueba que la copiaste entera.',
   },
 };

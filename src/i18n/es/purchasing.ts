@@ -33,7 +33,7 @@ export const purchasing: Translation<typeof source, 'es'> = {
   },
   count: {
     title: 'Hacer inventario',
-    categoryTitle: 'Inventario: {{categoryName}}',
+    categoryTitle: 'Recuento: {{categoryName}}',
     discardTitle: '¿Descartar este recuento?',
     setupTitle: 'Cuenta sin dejar de vender',
     setupMessage:
@@ -163,11 +163,11 @@ export const purchasing: Translation<typeof source, 'es'> = {
     grossCost: 'Compra con IVA',
     total: 'Importe',
     margin: 'Ganancia {{profit, money}} · Margen {{marginBasisPoints, percent}}',
-    noMargin: 'Escribe la compra para ver la ganancia',
+    noMargin: 'Escribe el coste para ver la ganancia',
     expiryDate: 'Caducidad',
     expires: 'Caduca el {{date}}',
     newPrice: 'Venta {{price, money}}',
-    costRose: 'Subió la compra. ¿Mantener el margen?',
+    costRose: 'Subió el coste. ¿Mantener el margen?',
     useSuggestedPrice: 'Vender a {{price, money}}',
   },
   errors: {

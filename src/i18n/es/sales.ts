@@ -5,7 +5,7 @@ export const sales: Translation<typeof source, 'es'> = {
   receipt: 'Ticket',
   receiptTitle: 'Ticket {{receiptNumber}}',
   customer: 'Cliente',
-  packName: '{{name}} (paquete de {{packSize}})',
+  packName: '{{name}} (caja de {{packSize}})',
   discount: 'Descuento',
   rounding: 'Redondeo',
   change: 'Cambio',

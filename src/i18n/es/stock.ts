@@ -22,7 +22,7 @@ export const stock: Translation<typeof source, 'es'> = {
     low: 'Por agotarse',
     out: 'Sin existencias',
     expiring: 'Caduca en 7 días o menos',
-    expired: 'Con la fecha vencida',
+    expired: 'Productos caducados',
   },
   noMatches: {
     all: 'No hay productos en esta categoría',
@@ -111,8 +111,8 @@ export const stock: Translation<typeof source, 'es'> = {
     margin: 'Margen',
     discardBatch: 'Desechar lote',
     batchDiscarded: 'El lote caducado se dio de baja',
-    archived: 'Este producto se eliminó. Se podrá vender de nuevo al reactivarlo.',
-    reactivate: 'Reactivar producto',
+    archived: 'Este producto se eliminó. Se podrá vender de nuevo al recuperarlo.',
+    reactivate: 'Recuperar producto',
   },
   history: {
     title: 'Historial',

@@ -14,7 +14,7 @@ export const sync: Translation<typeof source, 'es'> = {
     staffAdvice: 'Primero envía las ventas de este teléfono y luego recibe precios e inventario.',
     emptyTitle: 'Aún no hay otro teléfono',
     emptyMessage: 'Cuando se una el teléfono de un cajero, sus ventas llegarán a los informes desde aquí.',
-    removedNotice: 'El propietario quitó este teléfono. Aún puedes enviarle sus registros.',
+    removedNotice: 'El dueño quitó este teléfono. Aún puedes enviarle sus registros.',
   },
   send: {
     title: 'Enviar cambios',
@@ -82,11 +82,11 @@ export const sync: Translation<typeof source, 'es'> = {
     saleRefundedTwice: 'Esta venta se devolvió en los dos teléfonos. Se mantienen ambas devoluciones.',
     duplicateCustomer: 'Ahora hay dos clientes con este nombre.',
     duplicateBarcode: 'Otro producto tiene el mismo código de barras y es el que sale al escanear.',
-    duplicateCategory: 'Esta categoría se añadió en los dos teléfonos y se unieron.',
+    duplicateCategory: 'Esta categoría se añadió en los dos teléfonos y ambas se unieron.',
   },
   devices: {
     roles: {
-      owner: 'Propietario',
+      owner: 'Dueño',
       staff: 'Personal',
       removed: 'Quitado',
     },
@@ -96,7 +96,7 @@ export const sync: Translation<typeof source, 'es'> = {
     replaced: 'Sustituido al restaurar',
     ownerHint: 'Toca un teléfono para cambiarle el nombre o quitarlo. Su nombre sale en turnos e informes.',
     staffHint:
-      'Toca este teléfono para cambiarle el nombre. Sincroniza tras cada turno para que el propietario tenga las ventas.',
+      'Toca este teléfono para cambiarle el nombre. Sincroniza tras cada turno para que el dueño tenga las ventas.',
     name: 'Nombre del teléfono',
     rename: 'Cambiar nombre',
     sendDataAgain: 'Enviar otra vez los datos',
@@ -128,14 +128,14 @@ export const sync: Translation<typeof source, 'es'> = {
   },
   join: {
     scanTitle: 'Escanea la invitación',
-    scanInstructions: 'En el teléfono del propietario, abre Ajustes y toca «Invitar dispositivo».',
+    scanInstructions: 'En el teléfono del dueño, abre Ajustes y toca «Invitar dispositivo».',
     replyTitle: 'Muestra tu respuesta',
-    replyInstructions: 'El propietario toca «Siguiente: leer respuesta» y escanea este código.',
+    replyInstructions: 'El dueño toca «Siguiente: leer respuesta» y escanea este código.',
     qrLabel: 'Código QR de respuesta',
     scanAnother: 'Escanear otra invitación',
     receiveData: 'Siguiente: recibir datos',
     receiveTitle: 'Recibe los datos de la tienda',
-    receiveInstructions: 'Escanea el código del propietario o elige el archivo que envió.',
+    receiveInstructions: 'Escanea el código del dueño o elige el archivo que envió.',
     showAgain: 'Ver de nuevo la respuesta',
     installing: 'Preparando la tienda',
     failed: 'Este teléfono no se ha unido',
@@ -145,7 +145,7 @@ export const sync: Translation<typeof source, 'es'> = {
   changeCount_other: '{{count, integer}} cambios',
   errors: {
     mergeChangesOwner:
-      'Tu negocio se restauró en ese teléfono. Si continúas, pasa a ser el del propietario y este queda como teléfono del personal. Después, sincroniza otra vez para enviar lo registrado aquí.',
+      'Tu negocio se restauró en ese teléfono. Si continúas, pasa a ser el del dueño y este queda como teléfono del personal. Después, sincroniza otra vez para enviar lo registrado aquí.',
     mergeHasRemovedDevice:
       'Estos cambios incluyen registros de un teléfono que quitaste. Acéptalos solo si confías en ellos. El teléfono sigue quitado.',
     mergeAddsDevice:
@@ -163,17 +163,17 @@ export const sync: Translation<typeof source, 'es'> = {
     changeSetFromSelf: 'Este archivo se creó en este teléfono. Ábrelo en el otro.',
     changeSetFromUnknownDevice: 'Estos cambios vienen de un teléfono que no se ha unido a este negocio.',
     changeSetFromRemovedDevice:
-      'El propietario quitó ese teléfono. Solo el teléfono del propietario puede aceptar sus cambios.',
+      'El dueño quitó ese teléfono. Solo el teléfono del dueño puede aceptar sus cambios.',
     changeSetIncomplete:
       'Faltan cambios anteriores y no se añadió nada. Envía primero los cambios de este teléfono o elige «Enviar todo» en el otro.',
     changeSetNotPermitted:
       'Estos cambios incluyen algo que un teléfono del personal no puede hacer y no se añadió ninguno.',
     changeLogRolledBack:
-      'Este teléfono volvió a datos anteriores y así no puede sincronizar. En el del propietario, restaura una copia de seguridad. Uno del personal debe reinstalar la app y ser invitado de nuevo.',
+      'Este teléfono volvió a datos anteriores y así no puede sincronizar. En el del dueño, restaura una copia de seguridad. Uno del personal debe reinstalar la app y ser invitado de nuevo.',
     deviceRemoved: 'Ese teléfono se quitó y no se le envía nada.',
-    deviceIsOwner: 'El teléfono del propietario no se puede quitar.',
+    deviceIsOwner: 'El teléfono del dueño no se puede quitar.',
     deviceAlreadyJoined: 'Ese teléfono ya se unió. Sincroniza con él.',
-    invitationUnrecognized: 'Esto no es una invitación. Escanea el código del teléfono del propietario.',
+    invitationUnrecognized: 'Esto no es una invitación. Escanea el código del teléfono del dueño.',
     invitationReplyUnrecognized:
       'Esto no es la respuesta a una invitación. Escanea el código del teléfono que se une.',
     invitationVersionMismatch:

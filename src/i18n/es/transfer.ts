@@ -19,7 +19,7 @@ export const transfer: Translation<typeof source, 'es'> = {
   receiving: 'Recibiendo',
   title: 'Cambia de teléfono',
   message:
-    'Copia toda la tienda de un teléfono a otro, sin internet. El que la recibe pasa a ser el del propietario.',
+    'Copia toda la tienda de un teléfono a otro, sin internet. El que la recibe pasa a ser el del dueño.',
   send: 'Enviar desde este teléfono',
   receive: 'Recibir en este teléfono',
   preparing: 'Preparando tus datos',

@@ -20,9 +20,9 @@ export const alerts: Translation<typeof source, 'tr'> = {
   allow: 'Uyarıları aç',
   notNow: 'Şimdi değil',
   permissionDenied: 'Telefon ayarlarında bu uygulamanın bildirimleri kapalı.',
-  badgeHint: 'Stok sekmesi, bildirimler kapalıyken de ilgi bekleyen ürün sayısını gösterir.',
-  badge_one: '{{count}} ürün ilgi bekliyor',
-  badge_other: '{{count}} ürün ilgi bekliyor',
+  badgeHint: 'Stok sekmesi, bildirimler kapalıyken de kontrol bekleyen ürün sayısını gösterir.',
+  badge_one: '{{count}} ürün kontrol bekliyor',
+  badge_other: '{{count}} ürün kontrol bekliyor',
   errors: {
     alertSchedulingFailed: 'Stok uyarıları kurulamadı. Stok sekmesinden takip edin. ({{cause}})',
   },

@@ -89,7 +89,7 @@ export const backup: Translation<typeof source, 'tr'> = {
     backupInflatesTooFar: 'Bu dosya açıldığında bir yedeğin alabileceğinden fazla veri çıkıyor.',
     backupInconsistent: 'Bu yedekteki kayıtlar birbirini tutmuyor. Başka bir yedek kullanın.',
     backupIsStaffCopy:
-      'Bu, çalışan telefonu için bir kopya. Yalnızca işletme sahibinin yedeği geri yüklenebilir.',
+      'Bu, personel telefonu için bir kopya. Yalnızca işletme sahibinin yedeği geri yüklenebilir.',
     staffCopyMismatch: 'Bu kopya bu telefon için hazırlanmamış. İşletme sahibinden yeniden davet isteyin.',
     backupDirectoryUnavailable:
       'Yedek {{directoryName}} klasörüne kaydedilemedi. Boş yer olduğundan emin olun ya da klasörü yeniden seçin.',

@@ -92,7 +92,7 @@ export const common: Translation<typeof source, 'tr'> = {
     supplierCorrection: 'Toptancı bakiyesi düzeltmesi',
     delivery: 'Mal girişi',
     supplierReturn: 'Toptancıya iade',
-    openingStock: 'Açılış stoku',
+    openingStock: 'Açılış stoğu',
     stockLoss: 'Fire',
     stockCount: 'Sayım',
     stockRevaluation: 'Maliyet değişikliği',

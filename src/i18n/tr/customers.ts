@@ -143,7 +143,7 @@ export const customers: Translation<typeof source, 'tr'> = {
   errors: {
     paymentExceedsBalance: 'Bu tutar borçtan ({{debt, money}}) fazla.',
     paymentAlreadyReversed: 'Bu ödeme zaten iptal edildi.',
-    documentNotPayment: 'Yalnızca ödemeler geri alınabilir.',
+    documentNotPayment: 'Yalnızca ödemeler iptal edilebilir.',
     writeOffExceedsBalance: 'Borç yalnızca {{debt, money}}',
     balanceUnchanged: 'Bakiye zaten bu tutarda',
     balanceNotZero: 'Arşivlemek için bakiye sıfır olmalı.',

@@ -48,7 +48,7 @@ export const reports: Translation<typeof source, 'tr'> = {
     byDay: 'Günlere göre',
     byProduct: 'Ürünlere göre',
     byCategory: 'Kategoriye göre',
-    byPaymentMethod: 'Ödeme türüne göre',
+    byPaymentMethod: 'Ödeme şekline göre',
     salesByDay: 'Günlere göre satışlar',
     salesByVatRate: 'KDV oranına göre satışlar',
     purchasesByVatRate: 'KDV oranına göre alışlar',
@@ -72,7 +72,7 @@ export const reports: Translation<typeof source, 'tr'> = {
   notices: {
     uncosted: '{{amount, money}} tutarındaki satışın alış fiyatı yok, bu yüzden gerçek kâr daha düşük.',
     uncostedStock: 'Alış fiyatı olmayan ürünler sıfır değerle sayıldı: {{productCount, integer}}.',
-    negativeStock: 'Stoku eksiye düşen ürünler toplamı azaltıyor: {{productCount, integer}}.',
+    negativeStock: 'Stoğu eksiye düşen ürünler toplamı azaltıyor: {{productCount, integer}}.',
     shiftOpen: 'Bir vardiya hâlâ açık, kasası henüz sayılmadı.',
     shiftSpansMidnight:
       'Bir vardiya gece yarısını geçti. Kasası bütün olarak gösterilir; her satış kendi gününe yazılır.',
@@ -174,8 +174,8 @@ export const reports: Translation<typeof source, 'tr'> = {
     payables: 'Toptancı bakiyeleri',
     inventory: 'Ürünlerin maliyeti',
   },
-  exportPdf: 'PDF aktar',
-  exportCsv: 'CSV aktar',
+  exportPdf: 'PDF al',
+  exportCsv: 'CSV al',
   exporting: 'Dosya hazırlanıyor',
   pdf: {
     page: 'Sayfa {{pageNumber}} / {{pageCount}}',

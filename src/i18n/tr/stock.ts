@@ -48,7 +48,7 @@ export const stock: Translation<typeof source, 'tr'> = {
     scan: 'Okut',
     manual: 'Elle gir',
     staffTitle: 'Henüz ürün yok',
-    staffMessage: 'Dükkân sahibi ekleyince ürünler burada görünür.',
+    staffMessage: 'İşletme sahibi ekleyince ürünler burada görünür.',
   },
   fields: {
     barcode: 'Barkod',
@@ -109,8 +109,8 @@ export const stock: Translation<typeof source, 'tr'> = {
     margin: 'Marj',
     discardBatch: 'Fire olarak düş',
     batchDiscarded: 'Tarihi geçen parti stoktan düşüldü',
-    archived: 'Bu ürün silinmiş. Yeniden etkinleştirilince tekrar satılabilir.',
-    reactivate: 'Ürünü yeniden etkinleştir',
+    archived: 'Bu ürün silinmiş. Geri getirilince tekrar satılabilir.',
+    reactivate: 'Ürünü geri getir',
   },
   history: {
     title: 'Geçmiş',
@@ -127,7 +127,7 @@ export const stock: Translation<typeof source, 'tr'> = {
     sale: 'Satış',
     refund: 'İade',
     void: 'Satış iptali',
-    opening: 'Açılış stoku',
+    opening: 'Açılış stoğu',
     import: 'İçe aktarma',
     receive: 'Mal girişi',
     supplierReturn: 'Toptancıya iade',

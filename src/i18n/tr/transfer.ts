@@ -21,12 +21,12 @@ export const transfer: Translation<typeof source, 'tr'> = {
   send: 'Bu telefondan gönder',
   receive: 'Bu telefona al',
   preparing: 'Verileriniz hazırlanıyor',
-  sendInstructions: 'Diğer telefonda ilk ekrandan Geri yükle’ye dokunup aktarım kodunu okutun.',
+  sendInstructions: 'Diğer telefonda ilk ekrandan “Geri yükle”ye dokunup aktarım kodunu okutun.',
   receiveInstructions: 'Diğer telefonda Ayarlar’dan Veri aktarımı’nı açıp “Bu telefondan gönder”e dokunun.',
   errors: {
-    transferCodeForeign: 'Bu, bu uygulamanın aktarım kodu değil.',
+    transferCodeForeign: 'Bu kod, uygulamanın aktarım kodu değil.',
     transferVersionTooNew: 'Diğer telefonda daha yeni bir sürüm var. Bu telefondaki uygulamayı güncelleyin.',
     transferDamaged: 'Kod hatalı okundu. Okutmaya devam edin.',
-    transferIdMismatch: 'Bu kod başka bir aktarıma ait. Onunla yeniden başlamak için Vazgeç’e dokunun.',
+    transferIdMismatch: 'Bu kod başka bir aktarıma ait. Onunla yeniden başlamak için “Vazgeç”e dokunun.',
   },
 };
