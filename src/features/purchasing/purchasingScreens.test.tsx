@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { replaceScaleLabelLayouts } from '@/services/business/scaleLabelLayouts';
 import { archiveProduct } from '@/services/catalog/archiveProduct';
 import { createProduct } from '@/services/catalog/createProduct';
 import { createSupplier } from '@/services/suppliers/createSupplier';
@@ -54,6 +55,19 @@ describe('delivery', () => {
 
     await screen.findByRole('heading', { name: 'Goods received' });
     expect(await getCola()).toMatchObject({ quantity: 17_000 });
+  });
+
+  test('adds the weight on a scale label', async () => {
+    const { phone } = await createShop();
+    await replaceScaleLabelLayouts(phone.context, [
+      { prefix: '28', itemDigitCount: 5, valueKind: 'weight', valueDigitCount: 5, valueExponent: 3 },
+    ]);
+    await createProduct(phone.context, { name: 'Cheese', sku: '123', unit: 'kg', salePrice: 1200 });
+    await openStockMenuItem(phone, 'Receive delivery');
+
+    await scanCode(phone, '2800123003470');
+
+    expect(await screen.findByText(/0\.347.kg.*× Cheese/)).toBeOnTheScreen();
   });
 
   test('restores the draft after a restart', async () => {

@@ -4,7 +4,7 @@ import { useDependencies, useServiceContext } from '@/components/contexts';
 import type { CameraCaptionProps } from '@/components/scanner/CameraCaption';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
-import { findProductByBarcode } from '@/services/catalog/findProductByBarcode';
+import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
@@ -14,7 +14,7 @@ export interface ProductScanOptions {
   canCreateProduct: boolean;
   /** True while one of the caller's sheets covers the camera. */
   isPaused: boolean;
-  /** Adds a scanned unit or pack, and resolves to the product's new quantity. */
+  /** Adds a scanned unit, pack or scale label, and resolves to the product's new quantity. */
   onAddQuantity: (input: { productId: string; quantity: Quantity }) => Promise<Quantity>;
   /** Asks for the quantity of a product that was searched, created, or is sold by weight or volume. */
   onSelectProduct: (product: ProductSummary) => unknown;
@@ -41,13 +41,14 @@ export function useProductScans(
 
   async function handleScan(code: string) {
     setCaption(null);
-    const match = await findProductByBarcode(context, { code });
+    const match = await resolveSaleCode(context, { code });
     if (!match) return handleUnknownCode(code);
-    const { product, packSize } = match;
+    const { product, line } = match;
     if (product.isArchived) return onPrompt({ type: 'reactivate', product });
-    if (product.unit !== 'piece' && packSize === 1) return onSelectProduct(product);
+    if (product.unit !== 'piece' && !line) return onSelectProduct(product);
 
-    const quantity = await onAddQuantity({ productId: product.id, quantity: packSize * ONE_UNIT });
+    const scannedQuantity = line ? line.quantity * line.packSize : ONE_UNIT;
+    const quantity = await onAddQuantity({ productId: product.id, quantity: scannedQuantity });
     setCaption({ kind: 'success', message: `${formatQuantity(quantity, product.unit)} × ${product.name}` });
   }
 
