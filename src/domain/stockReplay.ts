@@ -37,9 +37,14 @@ function buildStockChange(event: StockEvent): StockChange {
   const { documentType, quantityDelta, batchDeltas, totalCost } = event;
   if (documentType === 'stockRevaluation') return { type: 'revaluation', unitCost: event.costPrice };
   if (quantityDelta > 0) {
-    return { type: 'increase', quantity: quantityDelta, batches: batchDeltas, totalCost: totalCost ?? undefined };
+    return {
+      type: 'increase',
+      quantity: quantityDelta,
+      batches: batchDeltas,
+      totalCost: totalCost ?? undefined,
+    };
   }
-  // A sale's date is only the earliest that its phone knew; in other documents the user may have chosen it.
+  // A sale's date is only the earliest stored on its device; in other documents the user may have chosen it.
   const expiryDate = documentType === 'sale' ? null : event.firstExpiryDate;
   return { type: 'decrease', quantity: -quantityDelta, expiryDate };
 }
@@ -63,7 +68,7 @@ export function applyIncomingEvents(
   return events.filter((event) => event.occurredAt >= cutoffTime).reduce(applyStockEvent, state);
 }
 
-/** Log order decides on the counting phone, and for a count dated in the future; otherwise clocks do. */
+/** Log order decides on the counting phone, and for a count dated in the future; otherwise timestamps are compared. */
 function precedesCount(event: StockEvent, count: RecordedCount, currentTime: number): boolean {
   if (event.documentType === 'stockCount') return true;
   if (event.deviceId !== count.deviceId && count.countedAt <= currentTime) {
@@ -81,7 +86,9 @@ export function replayStockEvents(
 ): StockState {
   if (!latestCount) return events.reduce(applyStockEvent, EMPTY_STOCK);
 
-  const [earlierEvents, laterEvents] = partition(events, (event) => precedesCount(event, latestCount, currentTime));
+  const [earlierEvents, laterEvents] = partition(events, (event) =>
+    precedesCount(event, latestCount, currentTime),
+  );
   const uncountedState = earlierEvents.reduce(applyStockEvent, EMPTY_STOCK);
   const difference = latestCount.countedQuantity - uncountedState.quantity;
   const { state: countedState } = applyStockMovement(

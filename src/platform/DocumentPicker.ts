@@ -5,6 +5,6 @@ export interface PickedFile {
 }
 
 export interface DocumentPicker {
-  /** Returns null when the user cancels. */
-  pickFile: () => Promise<PickedFile | null>;
+  /** Returns null when the user cancels. A file above maximumByteCount may be unreadable; the caller refuses it. */
+  pickFile: (maximumByteCount: number) => Promise<PickedFile | null>;
 }

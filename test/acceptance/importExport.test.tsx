@@ -43,7 +43,7 @@ async function readSharedFile({ dependencies }) {
 }
 
 test('acceptance check 9: a CSV of three rows, one without a price, imports two and names the reason', async () => {
-  await openProductFile(await createTestPhone(), readFixture('spec-header.csv'));
+  await openProductFile(await createTestPhone(), readFixture('standard-header.csv'));
 
   await pressButton('Import 2 rows');
 
@@ -53,7 +53,7 @@ test('acceptance check 9: a CSV of three rows, one without a price, imports two 
 
 test('shares the skipped rows for repair', async () => {
   const phone = await createTestPhone();
-  await openProductFile(phone, readFixture('spec-header.csv'));
+  await openProductFile(phone, readFixture('standard-header.csv'));
   await completeImport(phone);
 
   await pressButton('Export skipped rows');

@@ -13,7 +13,7 @@ import { openPhone } from '../../bench/phones';
 const [operationName, dataDirectory, fixtureDirectory] = process.argv.slice(2);
 const getFixturePath = (fileName: string) => path.join(fixtureDirectory, fileName);
 
-/** The write is synchronous, so that the line is out before the next statement runs. */
+/** The write is synchronous, so that the line is flushed before the next statement runs. */
 function printLine(text: string) {
   writeSync(process.stdout.fd, `${text}\n`);
 }

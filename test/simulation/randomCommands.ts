@@ -29,7 +29,7 @@ const SETUP_COMMAND_NAMES: CommandName[] = [
   'createSupplier',
 ];
 
-/** The refusals that drawn input can meet. Any other error is a fault. */
+/** The error codes that random input can cause. Any other error is a fault. */
 const EXPECTED_REFUSALS: DomainErrorCode[] = [
   'balanceNotZero',
   'balanceUnchanged',

@@ -83,7 +83,7 @@ async function recoverLostOwner(simulation: Simulation) {
 
 async function assertFinalState({ phones, hasClockSkew }: Simulation) {
   const owners = await Promise.all(phones.map((phone) => findOwnerPhone(phone, [phone])));
-  // A removed phone receives nothing, so it may still take itself for the owner.
+  // A removed phone receives nothing, so it may still store the owner role.
   const removedIds = (await Promise.all(phones.map(listDevices)))
     .flat()
     .filter((device) => device.isArchived)

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { createProduct } from '@/services/catalog/createProduct';
 import { openShift } from '@/services/shifts/openShift';
 
-import { renderApp } from './appDriver';
+import { pressButton, renderApp, scanCode } from './appDriver';
 import { createTestPhone, type TestPhone } from './createTestPhone';
 
 export const MILK_BARCODE = '8410000000023';
@@ -25,4 +27,15 @@ export async function renderRegister(arrangeData?: (phone: TestPhone) => unknown
   }
 
   return { ...phone, milk, restartApp };
+}
+
+export async function renderAndScan(code: string, arrangeData?: (phone: TestPhone) => unknown) {
+  const phone = await renderRegister(arrangeData);
+  await pressButton('Scan barcode');
+  await scanCode(phone, code);
+  return phone;
+}
+
+export async function expectCartTotal(totalText: string) {
+  expect(await screen.findByRole('button', { name: `Charge, ${totalText}` })).toBeOnTheScreen();
 }

@@ -16,7 +16,7 @@ import { ScreenFooter } from '../screen/ScreenFooter';
 export function AlertPermissionPrompt() {
   const { t } = useLocalization();
   const { data: isOfferDue } = useServiceQuery(shouldOfferAlerts);
-  const { permission, switchAlerts } = useAlertPermission();
+  const { permission, updateAlertPreference } = useAlertPermission();
   if (!isOfferDue || permission !== 'requestable') return null;
   return (
     <ScreenFooter>
@@ -27,8 +27,8 @@ export function AlertPermissionPrompt() {
           subtitle={t('alerts.promptMessage')}
         />
         <ButtonRow>
-          <Button variant="text" label={t('alerts.notNow')} onPress={() => switchAlerts(false)} />
-          <Button variant="text" label={t('alerts.allow')} onPress={() => switchAlerts(true)} />
+          <Button variant="text" label={t('alerts.notNow')} onPress={() => updateAlertPreference(false)} />
+          <Button variant="text" label={t('alerts.allow')} onPress={() => updateAlertPreference(true)} />
         </ButtonRow>
       </RowGroup>
     </ScreenFooter>

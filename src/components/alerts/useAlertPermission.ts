@@ -21,10 +21,10 @@ export function useAlertPermission() {
     if (isAppActive) notifications.getPermission().then(setPermission, reportError);
   }, [isAppActive, notifications, reportError]);
 
-  async function switchAlerts(isEnabled: boolean) {
+  async function updateAlertPreference(isEnabled: boolean) {
     if (isEnabled) setPermission(await notifications.requestPermission(t('alerts.channelName')));
     await saveIsEnabled(isEnabled);
   }
 
-  return { permission, switchAlerts };
+  return { permission, updateAlertPreference };
 }

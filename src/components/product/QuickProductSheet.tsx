@@ -1,3 +1,6 @@
+import { parseScaleLabel } from '@/domain/scaleLabel';
+import { listScaleLabelLayouts } from '@/services/business/scaleLabelLayouts';
+import { useServiceQuery } from '../data/useServiceQuery';
 import * as v from 'valibot';
 
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
@@ -35,13 +38,20 @@ export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose
     vatRateBasisPoints: useBusiness().defaultVatRateBasisPoints,
   });
   const { runWithinLimit, upgradeSheet } = useProductLimit();
+  const { data: layouts = [] } = useServiceQuery(listScaleLabelLayouts);
+  const scaleLabel = barcode ? parseScaleLabel(barcode, layouts) : null;
+
+  function formatCaption(): string {
+    if (scaleLabel) return t('sell.pricePer.kg');
+    return barcode ? `${t('sell.salePrice')} · ${isolateLeftToRight(barcode)}` : t('sell.salePrice');
+  }
 
   async function submitProduct(fields: v.InferOutput<typeof formSchema>, salePrice: number) {
-    const product = await saveProduct({
-      ...fields,
-      salePrice,
-      barcodes: barcode ? [{ code: barcode }] : [],
-    });
+    // A scale label differs with each weight, so only its item code identifies the product.
+    const codeFields = scaleLabel
+      ? ({ sku: scaleLabel.itemCode, unit: 'kg' } as const)
+      : { barcodes: barcode ? [{ code: barcode }] : [] };
+    const product = await saveProduct({ ...fields, ...codeFields, salePrice });
     onClose();
     await onCreate(product);
   }
@@ -50,7 +60,7 @@ export function QuickProductSheet({ barcode, initialName = '', onCreate, onClose
     <KeypadSheet
       title={t('sell.createProduct')}
       input={priceInput}
-      caption={barcode ? `${t('sell.salePrice')} · ${isolateLeftToRight(barcode)}` : t('sell.salePrice')}
+      caption={formatCaption()}
       submitLabel={t('common.save')}
       hasUnsavedChanges={form.isDirty}
       onSubmit={(salePrice) =>

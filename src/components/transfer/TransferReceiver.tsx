@@ -1,3 +1,5 @@
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
+import { hasErrorCode } from '@/domain/errors/DomainError';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { use, useState } from 'react';
 
@@ -32,15 +34,20 @@ export function TransferReceiver({ onReceive }: { onReceive: (file: PickedFile) 
     await onReceive({ uri, name: RECEIVED_FILE_NAME, byteCount: payload.length });
   }
 
+  /** The scanner clears a thrown error on the sender's next frame, so an error of the whole transfer is reported. */
   async function handleScan(text: string) {
-    const result = await decodeFrame(text);
-    setCompletedFraction(result.completedFraction);
-    // The scanner would clear this error on the sender's next frame.
-    if (result.payload) deliverPayload(result.payload).catch(reportError);
+    try {
+      const result = await decodeFrame(text);
+      setCompletedFraction(result.completedFraction);
+      if (result.payload) deliverPayload(result.payload).catch(reportError);
+    } catch (error) {
+      if (!hasErrorCode(error, 'transferDamaged')) throw error;
+      reportError(error);
+    }
   }
 
   async function receivePickedFile() {
-    const file = await documentPicker.pickFile();
+    const file = await documentPicker.pickFile(MAXIMUM_ARCHIVE_BYTE_COUNT);
     if (file) await onReceive(file);
   }
 

@@ -28,7 +28,7 @@ export function createCartLine(product: SellableProduct, overrides: Partial<NewC
 }
 
 /** Returns the fields of a line that costs exactly amount. The quantity follows from unitPrice. */
-export function measureByAmount(
+export function getFixedAmountFields(
   amount: Money,
   unitPrice: Money,
 ): Pick<NewCartLine, 'quantity' | 'fixedAmount'> {

@@ -1,1 +1,1 @@
-export type SellErrorCode = 'scalePrefixInUse';
+export type SellErrorCode = 'scanDuringEntry' | 'scalePrefixInUse';

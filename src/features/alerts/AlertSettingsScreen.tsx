@@ -22,7 +22,7 @@ export function AlertSettingsScreen() {
   const { t } = useLocalization();
   const { links } = useDependencies();
   const query = useServiceQuery(getAlertSettings);
-  const { permission, switchAlerts } = useAlertPermission();
+  const { permission, updateAlertPreference } = useAlertPermission();
   return (
     <Screen title={t('settings.alerts')}>
       <QueryView query={query}>
@@ -34,7 +34,7 @@ export function AlertSettingsScreen() {
                 title={t('alerts.channelName')}
                 subtitle={t('alerts.deliveryTime')}
                 value={isEnabled && permission !== 'requestable'}
-                onChange={switchAlerts}
+                onChange={updateAlertPreference}
               />
             </RowGroup>
             {isEnabled && permission === 'blocked' && (

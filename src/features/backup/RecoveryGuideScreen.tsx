@@ -1,3 +1,4 @@
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -32,7 +33,7 @@ export function RecoveryGuideScreen({ navigation }: ScreenProps<'RecoveryGuide'>
   const localCopies = useLocalCopies();
 
   async function pickBackupFile() {
-    const file = await documentPicker.pickFile();
+    const file = await documentPicker.pickFile(MAXIMUM_ARCHIVE_BYTE_COUNT);
     if (!file) return;
     if (SPREADSHEET_NAME_PATTERN.test(file.name)) navigation.navigate('CreateBusiness', { importFile: file });
     else navigation.navigate('RestoreBackup', { file });

@@ -1,3 +1,4 @@
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import { useNavigation } from '@react-navigation/native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 
@@ -25,7 +26,7 @@ export function RestoreSection({ task }: { task: LongTask }) {
   }
 
   async function pickBackupFile() {
-    const file = await documentPicker.pickFile();
+    const file = await documentPicker.pickFile(MAXIMUM_ARCHIVE_BYTE_COUNT);
     if (file) openRestore({ file });
   }
 

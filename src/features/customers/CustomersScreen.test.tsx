@@ -27,7 +27,7 @@ test('adds a customer with an opening debt', async () => {
   expect(await screen.findByRole('button', { name: 'Maria, Owes you, €60.00' })).toBeOnTheScreen();
 });
 
-test('points out a name that is already in use', async () => {
+test('warns of a name that is already in use', async () => {
   await openCustomers([{ name: 'María' }]);
 
   await pressButton('Add customer');

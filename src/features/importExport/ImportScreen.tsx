@@ -1,3 +1,4 @@
+import { MAXIMUM_FILE_BYTE_COUNT } from '@/services/import/table/importLimits';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
@@ -21,7 +22,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const [file, setFile] = useState(route.params.file);
 
   async function pickFile() {
-    const pickedFile = await documentPicker.pickFile();
+    const pickedFile = await documentPicker.pickFile(MAXIMUM_FILE_BYTE_COUNT);
     if (pickedFile) setFile(pickedFile);
   }
 

@@ -4,7 +4,7 @@ import type { Localization } from '@/i18n/createLocalization';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import type { ImportRecord, RecordField } from '@/services/import/values/fieldParsers';
 
-/** Returns the values of record as they were understood, other than its name and its main amount. */
+/** Returns the values of record as parsed, other than its name and its main amount. */
 export function describeRecord(record: ImportRecord, localization: Localization): string[] {
   const { t, formatMoney, formatPercent, formatQuantity, formatDate } = localization;
   const formatStock = (quantity: number) => formatQuantity(quantity, record.unit ?? 'piece');

@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
-import { extractTypedBarcode } from '@/domain/barcode';
+import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { SearchField } from '@/ui/fields/SearchField';
@@ -54,12 +54,12 @@ export function Register() {
     if (!isCameraOpen) setView('cart');
   }
 
-  function addTypedCode(code: string | null) {
-    if (code === null) return;
+  function addTypedCode(code: string) {
     finishSearch();
     void addCode(code);
   }
 
+  const submitSearch = useSearchSubmit(addTypedCode);
   const selectTile = useCallback(
     (product: ProductSummary) => {
       setView((currentView) => (currentView === 'cart' ? 'tiles' : currentView));
@@ -98,7 +98,7 @@ export function Register() {
             onChange={setQuery}
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
-            onSubmitEditing={(event) => addTypedCode(extractTypedBarcode(event.nativeEvent.text))}
+            onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
             trailing={
               <IconButton
                 variant="primary"
@@ -143,7 +143,7 @@ export function Register() {
         </View>
       )}
       {isFocused && !isSearchFocused && !sheet && <KeyboardScannerInput onScan={addTypedCode} />}
-      {sheet && <SellSheets sheet={sheet} openSheet={openSheet} addLine={addLine} />}
+      {sheet && <SellSheets sheet={sheet} openSheet={openSheet} addLine={addLine} addCode={addCode} />}
     </View>
   );
 }

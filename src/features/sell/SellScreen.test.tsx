@@ -5,26 +5,15 @@ import { createProduct } from '@/services/catalog/createProduct';
 import { writeLocalValue } from '@/services/localValues';
 import { IS_STAFF_MODE_ACTIVE } from '@/services/session/role';
 import { pressButton, scanCode, selectOption, typeOnKeypad, typeText } from '@test/support/appDriver';
-import { MILK_BARCODE, renderRegister } from '@test/support/renderRegister';
+import { expectCartTotal, MILK_BARCODE, renderAndScan, renderRegister } from '@test/support/renderRegister';
 
 const OTHER_BARCODE = '8690000000012';
-
-async function expectTotal(totalText) {
-  expect(await screen.findByRole('button', { name: `Charge, ${totalText}` })).toBeOnTheScreen();
-}
-
-async function renderAndScan(code, arrangeData) {
-  const phone = await renderRegister(arrangeData);
-  await pressButton('Scan barcode');
-  await scanCode(phone, code);
-  return phone;
-}
 
 describe('scanning', () => {
   test('adds one unit with one beep for several frames of a code', async () => {
     const { dependencies } = await renderAndScan(MILK_BARCODE);
 
-    await expectTotal('€1.19');
+    await expectCartTotal('€1.19');
     expect(dependencies.sound.playScanBeep).toHaveBeenCalledTimes(1);
   });
 
@@ -36,7 +25,7 @@ describe('scanning', () => {
     await typeOnKeypad('4.2');
     await pressButton('Save');
 
-    await expectTotal('€4.20');
+    await expectCartTotal('€4.20');
   });
 
   test('offers staff an amount-only line for an unknown code', async () => {
@@ -46,7 +35,7 @@ describe('scanning', () => {
     await typeOnKeypad('3');
     await pressButton('Add');
 
-    await expectTotal('€3.00');
+    await expectCartTotal('€3.00');
   });
 
   test('reactivates a deleted product', async () => {
@@ -61,7 +50,7 @@ describe('scanning', () => {
 
     await pressButton('Bring it back');
 
-    await expectTotal('€4.20');
+    await expectCartTotal('€4.20');
   });
 
   test('adds twenty units for twenty keyboard scans that are each submitted twice', async () => {
@@ -96,7 +85,7 @@ describe('cart', () => {
     await typeText('Search name or barcode', 'cay');
     await pressButton(/^ÇAY, 0 in stock/);
 
-    await expectTotal('€4.20');
+    await expectCartTotal('€4.20');
   });
 
   test('warns of missing stock without blocking', async () => {
@@ -105,7 +94,7 @@ describe('cart', () => {
     );
 
     expect(await screen.findByText('No stock')).toBeOnTheScreen();
-    await expectTotal('€4.20');
+    await expectCartTotal('€4.20');
   });
 
   test('sells weighed goods for an exact amount of money', async () => {
@@ -118,7 +107,7 @@ describe('cart', () => {
     await typeOnKeypad('20');
     await pressButton(/^Add · 0.106/);
 
-    await expectTotal('€20.00');
+    await expectCartTotal('€20.00');
   });
 
   test('changes the price of a line', async () => {
@@ -129,7 +118,7 @@ describe('cart', () => {
     await typeOnKeypad('1');
     await pressButton('Save');
 
-    await expectTotal('€1.00');
+    await expectCartTotal('€1.00');
   });
 
   test('applies a percent discount to the cart', async () => {
@@ -139,7 +128,20 @@ describe('cart', () => {
     await typeOnKeypad('10');
     await pressButton('Apply discount');
 
-    await expectTotal('€1.07');
+    await expectCartTotal('€1.07');
+  });
+
+  test('applies an amount discount to a line', async () => {
+    await renderAndScan(MILK_BARCODE);
+
+    await pressButton('Edit Milk');
+    await screen.findByRole('heading', { name: 'Milk' });
+    await pressButton('Discount');
+    await selectOption('Amount');
+    await typeOnKeypad('0.19');
+    await pressButton('Apply discount');
+
+    await expectCartTotal('€1.00');
   });
 
   test('undoes the removal of a line', async () => {
@@ -148,7 +150,7 @@ describe('cart', () => {
 
     await pressButton('Undo');
 
-    await expectTotal('€1.19');
+    await expectCartTotal('€1.19');
   });
 
   test('survives a restart', async () => {
@@ -156,7 +158,7 @@ describe('cart', () => {
 
     await restartApp();
 
-    await expectTotal('€1.19');
+    await expectCartTotal('€1.19');
   });
 
   test('resumes a held cart after a restart', async () => {
@@ -167,7 +169,7 @@ describe('cart', () => {
     await pressButton('1 sale on hold');
     await pressButton(/^Milk, Today/);
 
-    await expectTotal('€1.19');
+    await expectCartTotal('€1.19');
   });
 
   test('keeps the screen awake while it has lines', async () => {
@@ -181,7 +183,7 @@ describe('cart', () => {
       createProduct(context, { name: 'Tea', salePrice: 420, barcodes: [{ code: OTHER_BARCODE }] }),
     );
     await scanCode(phone, OTHER_BARCODE);
-    await expectTotal('€5.39');
+    await expectCartTotal('€5.39');
     // A host element gets a new props object each time that its component renders.
     const getProps = () =>
       ['Edit Milk', 'Edit Tea', /^Charge/, 'Show products'].map(
@@ -191,7 +193,7 @@ describe('cart', () => {
 
     await scanCode(phone, MILK_BARCODE);
 
-    await expectTotal('€6.58');
+    await expectCartTotal('€6.58');
     expect(getProps().map((props, index) => props.style !== previousProps[index].style)).toEqual([
       true,
       false,

@@ -1,4 +1,6 @@
-import { useIsOwner } from '@/components/contexts';
+import type { NewCartLine } from '@/domain/cart/Cart';
+import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
+import { useIsOwner, useServiceContext } from '@/components/contexts';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
 import { extractTypedBarcode } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -11,7 +13,7 @@ import { useAmountLine } from './useAmountLine';
 interface SellSearchResultsProps {
   query: string;
   openSheet: OpenSellSheet;
-  addProduct: (product: ProductSummary) => void;
+  addProduct: (product: ProductSummary, line?: NewCartLine) => void;
   onFinish: () => void;
 }
 
@@ -19,16 +21,25 @@ export function SellSearchResults({ query, openSheet, addProduct, onFinish }: Se
   const { t } = useLocalization();
   const isOwner = useIsOwner();
   const startAmountLine = useAmountLine(openSheet);
+  const context = useServiceContext();
+  const barcode = extractTypedBarcode(query);
 
-  function selectProduct(product: ProductSummary) {
-    onFinish();
-    addProduct(product);
+  /** A typed pack barcode or scale label sells what a scan of it would. */
+  async function resolveTypedCode() {
+    return barcode === null ? null : resolveSaleCode(context, { code: barcode });
   }
 
-  function sellUnlistedProduct() {
+  async function selectProduct(product: ProductSummary) {
+    const match = await resolveTypedCode();
     onFinish();
+    addProduct(product, match?.product.id === product.id ? match.line : undefined);
+  }
+
+  async function sellUnlistedProduct() {
+    const match = await resolveTypedCode();
+    onFinish();
+    if (match && !match.product.isArchived) return addProduct(match.product, match.line);
     if (!isOwner) return startAmountLine();
-    const barcode = extractTypedBarcode(query);
     openSheet(
       barcode === null ? { type: 'newProduct', initialName: query.trim() } : { type: 'newProduct', barcode },
     );

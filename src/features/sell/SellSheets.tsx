@@ -28,9 +28,10 @@ interface SellSheetsProps {
   sheet: SellSheet;
   openSheet: OpenSellSheet;
   addLine: (line: NewCartLine) => void;
+  addCode: (code: string) => Promise<void>;
 }
 
-export function SellSheets({ sheet, openSheet, addLine }: SellSheetsProps) {
+export function SellSheets({ sheet, openSheet, addLine, addCode }: SellSheetsProps) {
   const { t } = useLocalization();
   const store = useCartStore();
   const { cart } = store.getState();
@@ -89,7 +90,7 @@ export function SellSheets({ sheet, openSheet, addLine }: SellSheetsProps) {
         <QuickProductSheet
           barcode={sheet.barcode}
           initialName={sheet.initialName}
-          onCreate={(product) => addLine(createCartLine(product))}
+          onCreate={(product) => (sheet.barcode ? addCode(sheet.barcode) : addLine(createCartLine(product)))}
           onClose={closeSheet}
         />
       );

@@ -1,18 +1,14 @@
 import { use, useCallback, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useDependencies, useServiceContext } from '@/components/contexts';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { createCartLine } from '@/domain/cart/createCartLine';
-import { priceCart } from '@/domain/cart/priceCart';
 import { calculateLineAmount } from '@/domain/salePricing';
-import { useLocalization } from '@/i18n/useLocalization';
 import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 import { useCartStore } from './cart/CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from './SellSheets';
 
 /** A scanned code that added nothing to the cart. */
@@ -23,7 +19,6 @@ export interface UnsoldScan {
 
 /** Turns a tile, a search result or a scanned code into a cart line, asking for a missing price or weight. */
 export function useCartEntry(openSheet: OpenSellSheet) {
-  const { t } = useLocalization();
   const { haptics } = useDependencies();
   const context = useServiceContext();
   const store = useCartStore();
@@ -36,12 +31,8 @@ export function useCartEntry(openSheet: OpenSellSheet) {
       if (line.quantity === 0) return openSheet({ type: 'quantity', line });
       setUnsoldScan(null);
       store.addLine(line).catch(reportError);
-      const { total } = priceCart(store.getState().cart);
-      AccessibilityInfo.announceForAccessibility(
-        t('sell.lineAddedWithTotal', { name: formatLineName(line, t), total }),
-      );
     },
-    [openSheet, reportError, store, t],
+    [openSheet, reportError, store],
   );
 
   const addProduct = useCallback(

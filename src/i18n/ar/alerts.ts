@@ -6,7 +6,7 @@ export const alerts: Translation<typeof source, 'ar'> = {
   deliveryTime: 'إشعار في التاسعة صباحًا',
   contents: 'ما الذي يصلك',
   expiryTitle: 'تواريخ الصلاحية',
-  expiryRule: 'قبل سبعة أيام وفي اليوم نفسه',
+  expiryRule: 'بدءًا من سبعة أيام قبل التاريخ',
   lowStockTitle: 'النواقص',
   lowStockRule: 'الأصناف التي بلغت حد النقص',
   expiresToday: 'ينتهي اليوم: {{names}}',

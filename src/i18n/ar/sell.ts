@@ -19,7 +19,6 @@ export const sell: Translation<typeof source, 'ar'> = {
   emptyCart: 'السلة فارغة',
   emptyCartHint: 'امسح صنفًا أو ابحث عنه أو اختره لتبدأ البيع.',
   lineAdded: 'أُضيف {{name}}',
-  lineAddedWithTotal: 'أُضيف {{name}}. الإجمالي {{total, money}}',
   lineRemoved: 'أُزيل {{name}}',
   lineQuantity: 'كمية {{name}}: {{quantity}}',
   increaseLine: 'زيادة {{name}}',
@@ -121,5 +120,6 @@ export const sell: Translation<typeof source, 'ar'> = {
     scalePrefixInUse: 'هذه البادئة مستخدمة في شكل آخر',
     scalePrefixInvalid: 'استخدم من رقم إلى ثلاثة أرقام',
     scaleLayoutTooLong: 'مجموع الأجزاء الثلاثة 12 رقمًا على الأكثر',
+    scanDuringEntry: 'لم يُضف الصنف الممسوح. أكمل هنا ثم امسحه مرة أخرى.',
   },
 };

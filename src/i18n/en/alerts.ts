@@ -3,7 +3,7 @@ export const alerts = {
   deliveryTime: 'A notification at 09:00',
   contents: 'What you are told',
   expiryTitle: 'Expiry dates',
-  expiryRule: 'Seven days before, and on the day',
+  expiryRule: 'From seven days before the date',
   lowStockTitle: 'Low stock',
   lowStockRule: 'Products at or below their low-stock level',
   expiresToday: 'Expires today: {{names}}',

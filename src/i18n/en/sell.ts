@@ -16,7 +16,6 @@ export const sell = {
   emptyCart: 'The cart is empty',
   emptyCartHint: 'Scan, search or tap a product to start a sale.',
   lineAdded: '{{name}} added',
-  lineAddedWithTotal: '{{name}} added. Total {{total, money}}',
   lineRemoved: '{{name}} removed',
   lineQuantity: 'Quantity of {{name}}: {{quantity}}',
   increaseLine: 'One more {{name}}',
@@ -115,5 +114,6 @@ export const sell = {
     scalePrefixInUse: 'Another layout has this prefix',
     scalePrefixInvalid: 'Use one to three digits',
     scaleLayoutTooLong: 'The three parts can have 12 digits together',
+    scanDuringEntry: 'That scan was not added. Finish here, then scan it again.',
   },
 };

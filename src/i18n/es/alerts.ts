@@ -6,7 +6,7 @@ export const alerts: Translation<typeof source, 'es'> = {
   deliveryTime: 'Una notificación a las 09:00',
   contents: 'De qué te avisamos',
   expiryTitle: 'Caducidades',
-  expiryRule: 'Siete días antes y el mismo día',
+  expiryRule: 'Desde siete días antes de la fecha',
   lowStockTitle: 'Por agotarse',
   lowStockRule: 'Productos en su mínimo o por debajo',
   expiresToday: 'Caduca hoy: {{names}}',

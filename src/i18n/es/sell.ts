@@ -19,7 +19,6 @@ export const sell: Translation<typeof source, 'es'> = {
   emptyCart: 'La cesta está vacía',
   emptyCartHint: 'Escanea, busca o toca un producto para empezar.',
   lineAdded: 'Añadido: {{name}}',
-  lineAddedWithTotal: 'Añadido: {{name}}. Total {{total, money}}',
   lineRemoved: 'Quitado: {{name}}',
   lineQuantity: 'Cantidad de {{name}}: {{quantity}}',
   increaseLine: 'Uno más de {{name}}',
@@ -118,5 +117,6 @@ export const sell: Translation<typeof source, 'es'> = {
     scalePrefixInUse: 'Otro formato ya usa este prefijo',
     scalePrefixInvalid: 'Usa de uno a tres dígitos',
     scaleLayoutTooLong: 'Las tres partes suman como máximo 12 dígitos',
+    scanDuringEntry: 'Ese producto no se añadió. Termina aquí y vuelve a escanearlo.',
   },
 };

@@ -6,7 +6,7 @@ export const alerts: Translation<typeof source, 'tr'> = {
   deliveryTime: 'Saat 09:00’da bildirim',
   contents: 'Neler bildirilir',
   expiryTitle: 'Son kullanma tarihleri',
-  expiryRule: 'Yedi gün önce ve son gün',
+  expiryRule: 'Tarihten yedi gün önce başlar',
   lowStockTitle: 'Azalan stok',
   lowStockRule: 'Kritik stok seviyesine inen ürünler',
   expiresToday: 'Son gün bugün: {{names}}',

@@ -19,7 +19,6 @@ export const sell: Translation<typeof source, 'tr'> = {
   emptyCart: 'Sepet boş',
   emptyCartHint: 'Satışa başlamak için ürün okutun, arayın ya da seçin.',
   lineAdded: '{{name}} eklendi',
-  lineAddedWithTotal: '{{name}} eklendi. Toplam {{total, money}}',
   lineRemoved: '{{name}} çıkarıldı',
   lineQuantity: '{{name}} miktarı: {{quantity}}',
   increaseLine: '{{name}} artır',
@@ -117,5 +116,6 @@ export const sell: Translation<typeof source, 'tr'> = {
     scalePrefixInUse: 'Bu ön ek başka bir düzende var',
     scalePrefixInvalid: 'Bir ila üç rakam yazın',
     scaleLayoutTooLong: 'Üç bölüm toplam en fazla 12 hane olabilir',
+    scanDuringEntry: 'Okutulan ürün eklenmedi. Burayı bitirip yeniden okutun.',
   },
 };

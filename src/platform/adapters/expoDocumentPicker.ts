@@ -14,12 +14,13 @@ async function copyToCache(uri: string): Promise<string> {
 }
 
 export const expoDocumentPicker: DocumentPicker = {
-  async pickFile() {
+  async pickFile(maximumByteCount) {
     // Under a MIME filter, Android disables valid CSV files.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: USES_PICKER_COPY });
     const asset = assets?.[0];
     if (!asset) return null;
-    const uri = USES_PICKER_COPY ? asset.uri : await copyToCache(asset.uri);
+    const isOversized = (asset.size ?? 0) > maximumByteCount;
+    const uri = USES_PICKER_COPY || isOversized ? asset.uri : await copyToCache(asset.uri);
     return { uri, name: asset.name, byteCount: asset.size ?? new File(uri).size };
   },
 };

@@ -72,9 +72,10 @@ async function planExpiryDigests(
   const alertDates = uniq([...Object.keys(expiryDatesByNoticeDate), ...expiryDates]).sort();
 
   return alertDates.slice(0, MAXIMUM_EXPIRY_DIGEST_COUNT).map((date) => {
-    const noticeGroups = (expiryDatesByNoticeDate[date] ?? []).flatMap(
-      (expiryDate) => groups[expiryDate] ?? [],
-    );
+    // The latest date is named first, because earlier dates were in earlier digests.
+    const noticeGroups = [...(expiryDatesByNoticeDate[date] ?? [])]
+      .reverse()
+      .flatMap((expiryDate) => groups[expiryDate] ?? []);
     return {
       deliverAt: getDeliveryTime(context.clock, date),
       title: t('alerts.expiryTitle'),

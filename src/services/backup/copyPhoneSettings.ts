@@ -1,3 +1,5 @@
+import { writeLocalValue } from '../localValues';
+import { IS_STAFF_MODE_ACTIVE } from '../session/role';
 import type { Database } from '@/database/Database';
 
 import { findBusiness } from '../business/getBusiness';
@@ -15,4 +17,6 @@ export async function copyPhoneSettings(source: Database, target: Database): Pro
   const keys = isSameBusiness ? [...PHONE_SETTING_KEYS, ...BUSINESS_SETTING_KEYS] : PHONE_SETTING_KEYS;
   const rows = await source.selectFrom('localValue').selectAll().where('key', 'in', keys).execute();
   if (rows.length > 0) await target.replaceInto('localValue').values(rows).execute();
+  // A snapshot may have been taken in staff mode, under a PIN that no longer exists.
+  await writeLocalValue({ database: target }, IS_STAFF_MODE_ACTIVE, false);
 }

@@ -12,7 +12,7 @@ import type { LongTaskOptions } from '../longTask';
 import { findInconsistency } from './archive/findInconsistency';
 import { loadArchive } from './archive/loadArchive';
 import type { Archive } from './archive/openArchive';
-import { rethrowAs } from './archive/rethrowAs';
+import { createRejectionHandler } from './archive/createRejectionHandler';
 import type { BackupDependencies } from './BackupDependencies';
 
 const LOAD_CACHE_KIBIBYTES = 32_000;
@@ -51,7 +51,7 @@ export function stageArchive(
 ): Promise<string> {
   return writeTemporaryFile(dependencies, (fileName) =>
     withDatabaseFile(dependencies.sqliteDriver, fileName, (database) =>
-      loadAndVerifyArchive(database, archive, options).catch(rethrowAs('backupInconsistent')),
+      loadAndVerifyArchive(database, archive, options).catch(createRejectionHandler('backupInconsistent')),
     ),
   );
 }

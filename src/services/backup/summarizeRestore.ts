@@ -19,7 +19,7 @@ function listSaleCounts(database: Database) {
   return database.selectFrom('deviceSaleCount').selectAll().execute();
 }
 
-/** Both databases hold a prefix of each device's sales, so the counts decide it whatever the clocks said. */
+/** Both databases hold a prefix of each device's sales, so the counts give the lost sales without timestamps. */
 async function countLostSales(liveDatabase: Database, stagedDatabase: Database): Promise<number> {
   const stagedCounts = new Map(
     (await listSaleCounts(stagedDatabase)).map((row) => [row.deviceId, row.saleCount]),

@@ -1,6 +1,8 @@
+import { writeLocalValue } from '../localValues';
+import { getRole, IS_STAFF_MODE_ACTIVE } from '../session/role';
 import { corruptDatabase } from '@test/support/corruptDatabase';
 import { createTestPhone } from '@test/support/createTestPhone';
-import { createTradingPhone, restartPhone } from '@test/support/restoreBackup';
+import { createTradingPhone, restartPhone, restoreBackup } from '@test/support/restoreBackup';
 
 import { listLocalCopies } from './localCopies';
 import { takeSnapshot } from './takeSnapshot';
@@ -35,4 +37,16 @@ test('does not replace a snapshot with a copy of a corrupt database', async () =
   await expect(takeSnapshot(context, dependencies)).rejects.toMatchObject({ code: 'databaseCorrupt' });
 
   expect(await listLocalCopies(dependencies)).toEqual(expectedCopies);
+});
+
+test('a snapshot taken in staff mode restores with the owner role', async () => {
+  const phone = await createTradingPhone();
+  await writeLocalValue(phone.context, IS_STAFF_MODE_ACTIVE, true);
+  await takeSnapshot(phone.context, phone.dependencies);
+  await writeLocalValue(phone.context, IS_STAFF_MODE_ACTIVE, false);
+  const [localCopy] = await listLocalCopies(phone.dependencies);
+
+  const { context } = await restoreBackup(phone, { localCopy });
+
+  expect(await getRole(context)).toBe('owner');
 });

@@ -15,7 +15,7 @@ const ACTIVE_CART: LocalValue<Cart | null> = {
   defaultValue: null,
 };
 
-/** A saved cart whose sale exists is spent, so completing a sale needs no second write to clear it. */
+/** A saved cart whose sale exists counts as empty, so completing a sale needs no second write to clear it. */
 export async function getActiveCart(context: ServiceContext): Promise<Cart> {
   const cart = await readLocalValue(context, ACTIVE_CART);
   const sale =

@@ -1,3 +1,4 @@
+import { archiveProduct } from '../catalog/archiveProduct';
 import { createTestContext } from '@test/support/createTestContext';
 
 import { resolveSaleCode } from './resolveSaleCode';
@@ -47,5 +48,20 @@ test('prices a pack without a pack price by its units', async () => {
 
   expect(await resolveSaleCode(context, { code: 'CARTON' })).toMatchObject({
     line: { packSize: 24, unitPrice: 2280 },
+  });
+});
+
+test('prefers an active product to an archived one with the same item code', async () => {
+  const context = await createContextWithLayouts();
+  const { id } = await createProduct(context, {
+    name: 'Cheese',
+    barcodes: [{ code: '00123' }],
+    salePrice: 900,
+  });
+  await archiveProduct(context, { productId: id });
+  await createProduct(context, { name: 'Ham', sku: '00123', unit: 'kg', salePrice: 1500 });
+
+  expect(await resolveSaleCode(context, { code: '2800123003470' })).toMatchObject({
+    product: { name: 'Ham' },
   });
 });

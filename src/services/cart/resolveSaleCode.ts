@@ -1,6 +1,7 @@
-import { createCartLine, measureByAmount } from '@/domain/cart/createCartLine';
+import { createCartLine, getFixedAmountFields } from '@/domain/cart/createCartLine';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { getCurrencyExponent } from '@/domain/currency';
+import type { Money } from '@/domain/money';
 import { QUANTITY_EXPONENT } from '@/domain/quantity';
 import { getScaleLabelValue, parseScaleLabel, type ScaleLabel } from '@/domain/scaleLabel';
 
@@ -16,6 +17,11 @@ interface ResolvedSaleCode {
   line?: NewCartLine;
 }
 
+/** An open-priced product may still store a former price, which must not be charged. */
+function getListPrice(product: ProductSummary): Money {
+  return product.isOpenPrice ? 0 : product.salePrice;
+}
+
 function resolveBarcodeMatch({ product, packSize, packPrice }: BarcodeMatch): ResolvedSaleCode {
   if (packSize === 1 && packPrice === null) return { product };
   return {
@@ -23,22 +29,22 @@ function resolveBarcodeMatch({ product, packSize, packPrice }: BarcodeMatch): Re
     line: createCartLine(product, {
       unit: 'piece',
       packSize,
-      unitPrice: packPrice ?? product.salePrice * packSize,
+      unitPrice: packPrice ?? getListPrice(product) * packSize,
     }),
   };
 }
 
 /** The item code is a product's barcode or SKU: as printed, with the label's prefix, or without leading zeros. */
 async function findScaleProduct(context: ServiceContext, { layout, itemCode }: ScaleLabel) {
+  const candidates: ProductSummary[] = [];
   for (const code of [layout.prefix + itemCode, itemCode, String(Number(itemCode))]) {
     const barcodeMatch = await findProductByBarcode(context, { code });
-    const skuQuery = selectProductSummaries(context.database)
-      .where('product.sku', '=', code)
-      .orderBy('product.isArchived');
-    const product = barcodeMatch?.product ?? (await skuQuery.executeTakeFirst());
-    if (product) return product;
+    if (barcodeMatch) candidates.push(barcodeMatch.product);
+    candidates.push(
+      ...(await selectProductSummaries(context.database).where('product.sku', '=', code).execute()),
+    );
   }
-  return null;
+  return candidates.find((product) => !product.isArchived) ?? candidates[0];
 }
 
 async function resolveScaleLabel(
@@ -51,7 +57,10 @@ async function resolveScaleLabel(
   if (label.layout.valueKind === 'weight') {
     return {
       product,
-      line: createCartLine(product, { quantity: getScaleLabelValue(label, QUANTITY_EXPONENT) }),
+      line: createCartLine(product, {
+        quantity: getScaleLabelValue(label, QUANTITY_EXPONENT),
+        unitPrice: getListPrice(product),
+      }),
     };
   }
 
@@ -61,7 +70,7 @@ async function resolveScaleLabel(
     product,
     line: createCartLine(
       product,
-      product.unit === 'piece' ? { unitPrice: amount } : measureByAmount(amount, product.salePrice),
+      product.unit === 'piece' ? { unitPrice: amount } : getFixedAmountFields(amount, product.salePrice),
     ),
   };
 }

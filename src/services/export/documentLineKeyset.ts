@@ -8,7 +8,7 @@ type LineKey = Pick<DocumentRows['document'], 'businessDate' | 'occurredAt' | 'i
 export const DOCUMENT_LINE_ORDER = sql`document.businessDate, document.occurredAt, document.id, lineNumber`;
 
 /** Returns the condition for the lines that follow lastLine in DOCUMENT_LINE_ORDER. */
-export function followsLine(lastLine: LineKey | undefined): RawBuilder<SqlBool> {
+export function buildAfterLineCondition(lastLine: LineKey | undefined): RawBuilder<SqlBool> {
   if (!lastLine) return sql`true`;
   const { businessDate, occurredAt, id, lineNumber } = lastLine;
   return sql`(document.businessDate, document.occurredAt, document.id) >= (${businessDate}, ${occurredAt}, ${id})

@@ -5,7 +5,7 @@ import type { Money } from '@/domain/money';
 import { PAYMENT_METHODS } from '@/domain/payment';
 
 import { EXPORT_PAGE_SIZE, type CsvExport, type ExportColumn } from './CsvExport';
-import { DOCUMENT_LINE_ORDER, followsLine } from './documentLineKeyset';
+import { DOCUMENT_LINE_ORDER, buildAfterLineCondition } from './documentLineKeyset';
 import { createDateEstimator } from './progressEstimators';
 
 type SaleLineRow = InferResult<ReturnType<typeof selectSaleLines>>[number];
@@ -37,7 +37,7 @@ function selectSaleLines(database: Database) {
 export const saleExport: CsvExport<SaleLineRow> = {
   listPage: ({ database }, lastRow) =>
     selectSaleLines(database)
-      .where(followsLine(lastRow))
+      .where(buildAfterLineCondition(lastRow))
       .orderBy(DOCUMENT_LINE_ORDER)
       .limit(EXPORT_PAGE_SIZE)
       .execute(),

@@ -3,7 +3,7 @@ import type { InferResult } from 'kysely';
 import type { Database } from '@/database/Database';
 
 import { EXPORT_PAGE_SIZE, type CsvExport } from './CsvExport';
-import { DOCUMENT_LINE_ORDER, followsLine } from './documentLineKeyset';
+import { DOCUMENT_LINE_ORDER, buildAfterLineCondition } from './documentLineKeyset';
 import { createDateEstimator } from './progressEstimators';
 
 function selectStockMovements(database: Database) {
@@ -20,7 +20,7 @@ function selectStockMovements(database: Database) {
 export const stockMovementExport: CsvExport<InferResult<ReturnType<typeof selectStockMovements>>[number]> = {
   listPage: ({ database }, lastRow) =>
     selectStockMovements(database)
-      .where(followsLine(lastRow))
+      .where(buildAfterLineCondition(lastRow))
       .orderBy(DOCUMENT_LINE_ORDER)
       .limit(EXPORT_PAGE_SIZE)
       .execute(),

@@ -14,7 +14,7 @@ import { closeShift } from '../shifts/closeShift';
 
 const JANUARY = getMonthRange('2027-01-01');
 
-function sellAt(context, utcTime, utcOffsetHours, amount) {
+function recordSaleAt(context, utcTime, utcOffsetHours, amount) {
   context.clock.setTime(Date.parse(`${utcTime}Z`));
   context.clock.setUtcOffsetMinutes(utcOffsetHours * 60);
   return sellAmount(context, amount);
@@ -23,7 +23,7 @@ function sellAt(context, utcTime, utcOffsetHours, amount) {
 test('a sale at 19:00 on 31 January at UTC−6 is in January', async () => {
   const context = await createReportContext();
 
-  await sellAt(context, '2027-02-01T01:00', -6, 500);
+  await recordSaleAt(context, '2027-02-01T01:00', -6, 500);
 
   expect(await getProductSales(context, JANUARY)).toMatchObject([{ totalSales: 500 }]);
 });
@@ -33,8 +33,8 @@ describe('a shift that runs past midnight', () => {
 
   beforeAll(async () => {
     context = await createReportContext();
-    await sellAt(context, '2027-01-15T23:59', 0, 500);
-    await sellAt(context, '2027-01-16T00:00', 0, 700);
+    await recordSaleAt(context, '2027-01-15T23:59', 0, 500);
+    await recordSaleAt(context, '2027-01-16T00:00', 0, 700);
     await closeShift(context, { countedCash: 11_200 });
   });
 
@@ -64,8 +64,8 @@ describe('a shift that runs past midnight', () => {
 
 test('an hour that repeats when daylight saving ends is one bar with both sales', async () => {
   const context = await createReportContext();
-  await sellAt(context, '2027-10-31T00:30', 2, 500);
-  await sellAt(context, '2027-10-31T01:10', 1, 700);
+  await recordSaleAt(context, '2027-10-31T00:30', 2, 500);
+  await recordSaleAt(context, '2027-10-31T01:10', 1, 700);
 
   const { chart } = await getSalesOverview(context, { period: 'today' });
 
@@ -77,8 +77,8 @@ describe('a time zone change that moves the date back', () => {
 
   beforeAll(async () => {
     context = await createReportContext();
-    await sellAt(context, '2027-01-15T22:00', 3, 500);
-    await sellAt(context, '2027-01-15T22:30', 1, 700);
+    await recordSaleAt(context, '2027-01-15T22:00', 3, 500);
+    await recordSaleAt(context, '2027-01-15T22:30', 1, 700);
   });
 
   test('keeps each sale on the local date of its recording', async () => {
@@ -100,9 +100,9 @@ describe('a time zone change that moves the date back', () => {
 
 test('today is compared with yesterday up to the same local time', async () => {
   const context = await createReportContext();
-  await sellAt(context, '2027-01-15T11:00', 3, 500);
-  await sellAt(context, '2027-01-15T13:00', 3, 700);
-  await sellAt(context, '2027-01-16T12:00', 3, 900);
+  await recordSaleAt(context, '2027-01-15T11:00', 3, 500);
+  await recordSaleAt(context, '2027-01-15T13:00', 3, 700);
+  await recordSaleAt(context, '2027-01-16T12:00', 3, 900);
 
   expect(await getSalesOverview(context, { period: 'today' })).toMatchObject({
     totalSales: 900,

@@ -20,7 +20,8 @@ function consumeStock(
   { stock, isOwnerDevice }: SaleLineOptions,
 ): Money {
   const product = line.productId ? stock.getProductStock(line.productId).product : null;
-  if (!product?.tracksStock) return 0;
+  // The stock of a product that was archived while in a cart is already written off.
+  if (!product?.tracksStock || product.isArchived) return 0;
   const quantity = line.quantity * line.packSize;
   const totalCost = isOwnerDevice ? undefined : multiplyByQuantity(product.costPrice, quantity);
   const { costDelta } = stock.applyChange({
@@ -39,7 +40,7 @@ export function buildSaleLines(sale: SaleFields, options: SaleLineOptions): Draf
     return {
       ...line,
       name: product?.name ?? line.name,
-      unit: product?.unit ?? 'piece',
+      unit: product && line.packSize === 1 ? product.unit : 'piece',
       vatRateBasisPoints:
         product?.vatRateBasisPoints ?? line.vatRateBasisPoints ?? options.defaultVatRateBasisPoints,
     };

@@ -1,3 +1,4 @@
+import { archiveProduct } from '../catalog/archiveProduct';
 import { createShiftContext } from '@test/support/createShiftContext';
 import { createTestContext } from '@test/support/createTestContext';
 import { getAccountBalances } from '@test/support/getAccountBalances';
@@ -154,4 +155,19 @@ test.each([1, 50])('uses one commit and at most 20 statements for %i lines on cr
 
   expect(context.executedStatements.filter((statement) => statement === 'commit')).toHaveLength(1);
   expect(context.executedStatements.length).toBeLessThanOrEqual(20);
+});
+
+test('takes no stock of a product that was archived while in the cart', async () => {
+  const context = await createShiftContext();
+  const product = await createProduct(context, {
+    name: 'Milk',
+    salePrice: 119,
+    costPrice: 80,
+    quantity: 2000,
+  });
+  await archiveProduct(context, { productId: product.id });
+
+  await sellProduct(context, product);
+
+  expect(await getProductSummary(context, { productId: product.id })).toMatchObject({ quantity: 0 });
 });

@@ -9,7 +9,7 @@ import type { ServiceContext } from '../ServiceContext';
 export type SaleDocument = InferResult<ReturnType<typeof selectSaleDocuments>>[number];
 export type ReversalStatus = 'voided' | 'refunded' | 'partlyRefunded';
 
-/** Null on a sale that stands in full, and on a refund or void. */
+/** Null on a sale with no refund or void, and on a refund or void. */
 const REVERSAL_STATUS = sql<ReversalStatus | null>`(
   select case
     when max(reversalHeader.type = 'void') then 'voided'

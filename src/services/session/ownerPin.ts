@@ -18,7 +18,7 @@ export const PIN_LENGTH = 4;
 
 const RECOVERY_CODE_BYTE_COUNT = 5;
 const HASH_ITERATION_COUNT = 500;
-const FREE_ATTEMPT_COUNT = 5;
+const LOCKOUT_FAILURE_THRESHOLD = 5;
 const MAXIMUM_LOCKOUT_MINUTES = 60;
 
 const pinSchema = v.pipe(v.string(), v.digits(), v.length(PIN_LENGTH));
@@ -83,12 +83,12 @@ export async function enterStaffMode(context: ServiceContext): Promise<void> {
   await writeLocalValue(context, IS_STAFF_MODE_ACTIVE, true);
 }
 
-function countFailure(ownerPin: OwnerPin, currentTime: number): OwnerPin {
+function addFailedAttempt(ownerPin: OwnerPin, currentTime: number): OwnerPin {
   const failureCount = ownerPin.failureCount + 1;
   const lockoutMinutes =
-    failureCount < FREE_ATTEMPT_COUNT
+    failureCount < LOCKOUT_FAILURE_THRESHOLD
       ? 0
-      : Math.min(2 ** (failureCount - FREE_ATTEMPT_COUNT), MAXIMUM_LOCKOUT_MINUTES);
+      : Math.min(2 ** (failureCount - LOCKOUT_FAILURE_THRESHOLD), MAXIMUM_LOCKOUT_MINUTES);
   return {
     ...ownerPin,
     failureCount,
@@ -110,7 +110,7 @@ export async function exitStaffMode(context: ServiceContext, secret: string): Pr
     });
   }
   if (!isRecoveryCode && secretHash !== ownerPin.pinHash) {
-    await writeLocalValue(context, OWNER_PIN, countFailure(ownerPin, currentTime));
+    await writeLocalValue(context, OWNER_PIN, addFailedAttempt(ownerPin, currentTime));
     throw new DomainError('pinIncorrect');
   }
   await runInTransaction(context, async (transaction) => {

@@ -57,7 +57,7 @@ function listCashMovements({ database }: ServiceContext, shiftId: string) {
     .execute();
 }
 
-/** A void is always in the shift of its sale, so the difference counts the sales that stand. */
+/** A void is always in the shift of its sale, so the difference counts the non-voided sales. */
 async function countSales({ database }: ServiceContext, shiftId: string): Promise<number> {
   const { saleCount } = await database
     .selectFrom('document')

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import * as v from 'valibot';
 
 import { DomainError } from '@/domain/errors/DomainError';
@@ -53,12 +54,27 @@ export async function setCountedQuantity(
     .execute();
 }
 
+/** Keeps countedAt, so that another phone's sale between two scans still follows the count. */
+async function increaseDraftLine(
+  { database }: ServiceContext,
+  { productId, quantity }: CountedQuantityInput,
+) {
+  await sql`replace into stockCountDraftLine (productId, countedQuantity, countedAt)
+    select productId, countedQuantity + ${quantity}, countedAt from stockCountDraftLine
+    where productId = ${productId}`.execute(database);
+}
+
 /** Returns the product's new counted quantity. */
 export function addCountedQuantity(context: ServiceContext, input: CountedQuantityInput): Promise<Quantity> {
   return runInTransaction(context, async (transaction) => {
-    const quantity = ((await findCountedQuantity(transaction, input)) ?? 0) + input.quantity;
-    await setCountedQuantity(transaction, { ...input, quantity });
-    return quantity;
+    const previousQuantity = (await findCountedQuantity(transaction, input)) ?? 0;
+    const total = parseInput(countedQuantitySchema, {
+      ...input,
+      quantity: previousQuantity + input.quantity,
+    });
+    if (previousQuantity === 0) await setCountedQuantity(transaction, total);
+    else await increaseDraftLine(transaction, input);
+    return total.quantity;
   });
 }
 

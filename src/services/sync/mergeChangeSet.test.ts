@@ -25,7 +25,7 @@ import { recordCustomerPayment } from '../customers/recordCustomerPayment';
 import { updateCustomer } from '../customers/updateCustomer';
 import { getRole } from '../session/role';
 
-test('counts what arrived', async () => {
+test('counts the merged changes', async () => {
   const { owner, staff, product, customerId } = await createTwoPhones();
   await sellProduct(staff, product);
   await sellProduct(staff, product);

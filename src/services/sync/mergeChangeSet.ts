@@ -17,7 +17,7 @@ import { settleDrawers } from './settleDrawers';
 import { requirePermittedEntries } from './staffPermissions';
 import { summarizeMerge, type ChangeCount } from './summarizeMerge';
 import { getVersionVector, includesEntry, toVersionVector, type VersionVector } from './versionVector';
-import { rethrowAs } from '../backup/archive/rethrowAs';
+import { createRejectionHandler } from '../backup/archive/createRejectionHandler';
 import { getBusiness } from '../business/getBusiness';
 import { findDevice } from '../devices/findDevice';
 import type { LongTaskOptions } from '../longTask';
@@ -72,7 +72,7 @@ export async function mergeChangeSet(
   return runInTransaction(context, async (transaction) => {
     const previousVector = await getVersionVector(transaction);
     await importChangeSet(transaction, { changeSet, previousVector, confirmedCodes }, options).catch(
-      rethrowAs('changeSetDamaged'),
+      createRejectionHandler('changeSetDamaged'),
     );
     const sender = await findDevice(transaction, senderDeviceId);
     if (!sender) throw new DomainError('changeSetFromUnknownDevice', { deviceId: senderDeviceId });

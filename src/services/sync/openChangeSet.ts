@@ -21,7 +21,7 @@ import {
 } from './changeSetFormat';
 import { MAXIMUM_TIMESTAMP } from '../backup/archive/archiveLimits';
 import { inflateEntry } from '../backup/archive/inflateEntry';
-import { rethrowAs } from '../backup/archive/rethrowAs';
+import { createRejectionHandler } from '../backup/archive/createRejectionHandler';
 
 export interface ChangeSet {
   manifest: ChangeSetManifest;
@@ -78,7 +78,7 @@ async function readManifest(zip: JSZip): Promise<ChangeSetManifest> {
 
 /** Validates the manifest in bytes. Each page is inflated and validated only when it is read. */
 export async function openChangeSet(crypto: CryptoProvider, bytes: Uint8Array): Promise<ChangeSet> {
-  const zip = await JSZip.loadAsync(bytes).catch(rethrowAs('changeSetUnrecognized'));
+  const zip = await JSZip.loadAsync(bytes).catch(createRejectionHandler('changeSetUnrecognized'));
 
   async function readJsonFile(sha256: string): Promise<unknown> {
     const content = await inflateFile(zip, `${sha256}.json`);

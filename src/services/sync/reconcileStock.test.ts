@@ -1,3 +1,6 @@
+import { addCountedQuantity } from '../stockCounts/countedQuantity';
+import { postStockCountDraft } from '../stockCounts/postStockCountDraft';
+import { startStockCount } from '../stockCounts/stockCountDraft';
 import { createTwoPhones } from '@test/simulation/createTwoPhones';
 import { restorePhone, sendChanges, takeBackup } from '@test/simulation/phoneActions';
 import { getAccountBalances } from '@test/support/getAccountBalances';
@@ -18,7 +21,7 @@ function countStock(context: ServiceContext, productId: string, countedQuantity:
   return recordStockCount(context, { lines: [{ productId, countedQuantity }] });
 }
 
-test('posts nothing when the staff phone knew the stock', async () => {
+test('posts nothing when the staff phone had current stock', async () => {
   const { owner, staff, product } = await createTwoPhones();
   await sellProduct(staff, product);
   await sendChanges(staff, owner);
@@ -129,4 +132,19 @@ describe('with stock documents from a former owner', () => {
 
     expect(await getStockState(newOwner, productId)).toMatchObject({ quantity: 4000, value: 600 });
   });
+});
+
+test('keeps an unsynced sale made between two scans of a count', async () => {
+  const { owner, staff, clock, product, productId } = await createTwoPhones();
+  await startStockCount(owner, { categoryId: null });
+  await addCountedQuantity(owner, { productId, quantity: 10_000 });
+  clock.advanceTime(60_000);
+  await sellProduct(staff, product, { quantity: 3000 });
+  clock.advanceTime(60_000);
+  await addCountedQuantity(owner, { productId, quantity: 5000 });
+  await postStockCountDraft(owner);
+
+  await sendChanges(staff, owner);
+
+  expect(await getStockState(owner, productId)).toMatchObject({ quantity: 12_000 });
 });

@@ -52,7 +52,7 @@ describe('when the source of a restore stays in use', () => {
     expect(await getDrawer(newOwner)).toMatchObject({ balance: 10_800 });
   });
 
-  test('its later shifts leave the new phone’s own shift and expected cash alone', async () => {
+  test('its later shifts do not change the new phone’s own shift and expected cash', async () => {
     const { owner } = await createTwoPhones();
     await closeShift(owner, { countedCash: 10_000 });
     const backup = takeBackup(owner);

@@ -20,7 +20,7 @@ import { RADIUS } from '../tokens';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
-const ANY_MONDAY = '2024-01-01';
+const REFERENCE_MONDAY = '2024-01-01';
 
 /** Replaces the library's header, whose month names are global and which cannot page by year. */
 const EmptyHeader = () => null;
@@ -110,7 +110,10 @@ export function DateSheet({
               maxFontSizeMultiplier={1.4}
               style={layoutStyles.fill}
             >
-              {formatDatePattern(addCalendarDays(ANY_MONDAY, dayIndex), language === 'ar' ? 'EEEEE' : 'EEE')}
+              {formatDatePattern(
+                addCalendarDays(REFERENCE_MONDAY, dayIndex),
+                language === 'ar' ? 'EEEEE' : 'EEE',
+              )}
             </Text>
           ))}
         </View>

@@ -22,7 +22,7 @@ export function useSheetTransition(onDismiss: () => void) {
   const [translateY] = useState(() => new Animated.Value(height));
   const [isPresented, setIsPresented] = useState(false);
 
-  function slideTo(toValue: number, onEnd?: () => void) {
+  function animateOffset(toValue: number, onEnd?: () => void) {
     const duration = isMotionReduced ? 0 : TRANSITION_DURATION_MS;
     Animated.timing(translateY, {
       toValue,
@@ -44,8 +44,8 @@ export function useSheetTransition(onDismiss: () => void) {
   const { panHandlers } = PanResponder.create({
     onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
-    onPanResponderRelease: (_event, { dy }) => (dy > DISMISS_DRAG_DISTANCE ? onDismiss() : slideTo(0)),
-    onPanResponderTerminate: () => slideTo(0),
+    onPanResponderRelease: (_event, { dy }) => (dy > DISMISS_DRAG_DISTANCE ? onDismiss() : animateOffset(0)),
+    onPanResponderTerminate: () => animateOffset(0),
   });
 
   return {
@@ -53,7 +53,7 @@ export function useSheetTransition(onDismiss: () => void) {
     translateY,
     backdropOpacity: translateY.interpolate({ inputRange: [0, height], outputRange: [1, 0] }),
     panHandlers,
-    slideIn: () => slideTo(0),
-    slideOut: (onEnd: () => void) => slideTo(height, () => onEnd()),
+    slideIn: () => animateOffset(0),
+    slideOut: (onEnd: () => void) => animateOffset(height, () => onEnd()),
   };
 }

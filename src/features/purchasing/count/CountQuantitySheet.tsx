@@ -4,7 +4,11 @@ import { View } from 'react-native';
 
 import { useCommand } from '@/components/data/useCommand';
 import { useLocalization } from '@/i18n/useLocalization';
-import { removeCountedQuantity, setCountedQuantity } from '@/services/stockCounts/countedQuantity';
+import {
+  addCountedQuantity,
+  removeCountedQuantity,
+  setCountedQuantity,
+} from '@/services/stockCounts/countedQuantity';
 import { IconButton } from '@/ui/IconButton';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { layoutStyles } from '@/ui/layoutStyles';
@@ -20,6 +24,7 @@ export function CountQuantitySheet({
 }: CountSelection & { onClose: () => void }) {
   const { t, formatQuantity } = useLocalization();
   const setQuantity = useCommand(setCountedQuantity);
+  const addQuantity = useCommand(addCountedQuantity);
   const removeQuantity = useCommand(removeCountedQuantity);
   const input = useKeypadInput(product.unit, countedQuantity);
   const [isAdding, setIsAdding] = useState(false);
@@ -30,8 +35,9 @@ export function CountQuantitySheet({
     input.setValue(nextIsAdding ? null : countedQuantity);
   }
 
-  async function saveCount() {
-    await setQuantity({ productId: product.id, quantity: totalQuantity });
+  async function saveCount(quantity: number) {
+    const saveQuantity = isAdding ? addQuantity : setQuantity;
+    await saveQuantity({ productId: product.id, quantity });
     onClose();
   }
 

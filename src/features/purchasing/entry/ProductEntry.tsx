@@ -10,7 +10,7 @@ import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput'
 import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
-import { extractTypedBarcode } from '@/domain/barcode';
+import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
@@ -50,8 +50,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
     setIsCameraEnabled(!isCameraVisible);
   }
 
-  function submitTypedCode(code: string | null) {
-    if (code === null) return;
+  function submitTypedCode(code: string) {
     setQuery('');
     handleScan(code).catch(reportError);
   }
@@ -61,6 +60,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
     closeSearch();
   }
 
+  const submitSearch = useSearchSubmit(submitTypedCode);
   const cameraButton = (
     <IconButton
       icon={isCameraVisible ? CameraOff : ScanBarcode}
@@ -86,7 +86,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
           onChange={setQuery}
           onFocus={() => setIsSearchFocused(true)}
           onBlur={() => setIsSearchFocused(false)}
-          onSubmitEditing={(event) => submitTypedCode(extractTypedBarcode(event.nativeEvent.text))}
+          onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
           trailing={cameraButton}
         />
         {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}

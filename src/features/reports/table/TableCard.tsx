@@ -14,7 +14,7 @@ import { useReportTable } from './useReportTable';
 /** Enough for the whole chart of accounts. */
 const INITIAL_ROW_COUNT = 20;
 
-/** A table that others follow. It grows on request, so that they stay within reach. */
+/** A table that others follow. It grows on request, so that they need little scrolling. */
 export function TableCard({
   table,
   onOpenLink,

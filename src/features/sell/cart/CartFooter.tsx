@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pause from 'lucide-react-native/icons/pause';
@@ -33,12 +34,14 @@ export function CartFooter({ openSheet, viewToggle }: CartFooterProps) {
   const { t, formatMoney } = useLocalization();
   const navigation = useNavigation();
   const store = useCartStore();
-  const { cart, removal } = useCartState((state) => state);
+  const { cart, addedLine, removal } = useCartState((state) => state);
   const { data: heldCarts = [] } = useServiceQuery(listHeldCarts);
   const hasLines = cart.lines.length > 0;
+  const total = formatMoney(priceCart(cart).total);
+  const addedText = addedLine ? `${t('sell.lineAdded', { name: formatLineName(addedLine, t) })}. ` : '';
+  useAnnouncement(hasLines ? `${addedText}${t('common.total')} ${total}` : null);
   if (!hasLines && !removal && heldCarts.length === 0) return null;
 
-  const total = formatMoney(priceCart(cart).total);
   const removedNames = removal?.removedLines.map((line) => formatLineName(line, t)) ?? [];
   return (
     <ScreenFooter>

@@ -1,3 +1,4 @@
+import { Notice } from '@/ui/Notice';
 import { sumBy } from 'es-toolkit/math';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
@@ -37,7 +38,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   const isShortScreen = useIsShortScreen();
   const store = useCartStore();
   const recordCartSale = useCommand(sellCart);
-  // The snapshot keeps the sale's id and figures while the screen closes, so a late tap sells nothing new.
+  // The snapshot keeps the sale's id and figures while the screen closes, so a late tap records no second sale.
   const [cart] = useState(store.getState().cart);
   const { total, vatTotal } = priceCart(cart);
   const entry = useTenderEntry(total);
@@ -124,6 +125,9 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
           onChange={(nextMethod) => continueWithMethod(entry.selectMethod, nextMethod)}
         />
         {hasKeypad && <TenderCard entry={entry} />}
+        {method !== 'cash' && entry.isSettled && entry.change > 0 && (
+          <Notice tone="green" message={t('sell.changeAmount', { change: entry.change })} />
+        )}
         {method === 'cash' && <CashSuggestions entry={entry} />}
         {method === 'credit' && customer && (
           <CreditSummary

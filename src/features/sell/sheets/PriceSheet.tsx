@@ -1,3 +1,4 @@
+import { ScanRefusalInput } from './ScanRefusalInput';
 import { useState } from 'react';
 
 import { VatRateChips } from '@/components/form/VatRateChips';
@@ -26,12 +27,19 @@ export function PriceSheet({ line, isNewLine, onSubmit, onClose }: PriceSheetPro
       input={input}
       caption={t(`sell.pricePer.${line.unit}`)}
       submitLabel={t(isNewLine ? 'common.add' : 'common.save')}
-      onSubmit={(unitPrice) => onSubmit({ unitPrice, vatRateBasisPoints, fixedAmount: null })}
+      onSubmit={(unitPrice) =>
+        onSubmit({
+          unitPrice,
+          vatRateBasisPoints,
+          fixedAmount: unitPrice === line.unitPrice ? line.fixedAmount : null,
+        })
+      }
       onClose={onClose}
     >
       {line.productId === null && (
         <VatRateChips value={vatRateBasisPoints} onChange={setVatRateBasisPoints} />
       )}
+      <ScanRefusalInput />
     </KeypadSheet>
   );
 }

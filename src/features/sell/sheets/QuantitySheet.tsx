@@ -1,7 +1,8 @@
+import { ScanRefusalInput } from './ScanRefusalInput';
 import { useState } from 'react';
 
 import type { NewCartLine } from '@/domain/cart/Cart';
-import { measureByAmount } from '@/domain/cart/createCartLine';
+import { getFixedAmountFields } from '@/domain/cart/createCartLine';
 import { calculateLineAmount } from '@/domain/salePricing';
 import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
@@ -26,7 +27,9 @@ export function QuantitySheet({ line, isNewLine, onSubmit, onClose }: QuantitySh
   const input = isByAmount ? amountInput : quantityInput;
   const value = input.value ?? 0;
   const patch =
-    isByAmount && value > 0 ? measureByAmount(value, line.unitPrice) : { quantity: value, fixedAmount: null };
+    isByAmount && value > 0
+      ? getFixedAmountFields(value, line.unitPrice)
+      : { quantity: value, fixedAmount: null };
   const resultText = isByAmount
     ? formatQuantity(patch.quantity, line.unit)
     : formatMoney(calculateLineAmount({ ...line, ...patch }));
@@ -52,6 +55,7 @@ export function QuantitySheet({ line, isNewLine, onSubmit, onClose }: QuantitySh
           onChange={setIsByAmount}
         />
       )}
+      <ScanRefusalInput />
     </KeypadSheet>
   );
 }

@@ -7,7 +7,7 @@ import type { ReadableFile } from '@/platform/FileSystem';
 import { BYTES_PER_MEGABYTE, MAXIMUM_ARCHIVE_MEGABYTES, MAXIMUM_ENTRY_BYTE_COUNT } from './archiveLimits';
 import { inflateEntry } from './inflateEntry';
 import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type TableFile } from './manifest';
-import { rethrowAs } from './rethrowAs';
+import { createRejectionHandler } from './createRejectionHandler';
 import type { LongTaskOptions } from '../../longTask';
 import { loadZipEntry, readZipDirectory } from '../../zip/zipDirectory';
 import type { BackupDependencies } from '../BackupDependencies';
@@ -23,7 +23,7 @@ export interface Archive {
 function readEntry(file: ReadableFile, directoryRecord: Uint8Array, options: LongTaskOptions) {
   return loadZipEntry(file, directoryRecord, MAXIMUM_ENTRY_BYTE_COUNT)
     .then((entry) => inflateEntry(entry, MAXIMUM_ENTRY_BYTE_COUNT, options))
-    .catch(rethrowAs('backupDamaged'));
+    .catch(createRejectionHandler('backupDamaged'));
 }
 
 export async function openArchive(
@@ -37,7 +37,7 @@ export async function openArchive(
   const signature = new TextDecoder().decode(await file.readRange(0, ZIP_SIGNATURE.length));
   if (signature !== ZIP_SIGNATURE) throw new DomainError('backupUnrecognized');
 
-  const directoryRecords = await readZipDirectory(file).catch(rethrowAs('backupDamaged'));
+  const directoryRecords = await readZipDirectory(file).catch(createRejectionHandler('backupDamaged'));
   const manifestRecord = directoryRecords.get(MANIFEST_FILE_NAME);
   if (!manifestRecord) throw new DomainError('backupUnrecognized');
   const manifest = parseManifest(new TextDecoder().decode(await readEntry(file, manifestRecord, {})));

@@ -57,3 +57,15 @@ test('does not restore a debt that was paid', async () => {
 
   expect(await getCustomer(context, { customerId: id })).toMatchObject({ balance: 0 });
 });
+
+test('creates a second customer for the same name with another phone number', async () => {
+  const context = await createTestContext();
+  await createCustomer(context, { name: 'Customer A', phone: '0555 0101', openingBalance: 5000 });
+
+  await importCustomers(context, 'name,phone,debt\nCustomer A,0555 0202,200');
+
+  expect((await listCustomers(context, {})).rows).toMatchObject([
+    { phone: '0555 0101', balance: 5000 },
+    { phone: '0555 0202', balance: 20000 },
+  ]);
+});

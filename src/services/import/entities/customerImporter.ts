@@ -12,6 +12,11 @@ function getPhoneKey({ phone = '' }: { phone?: string }): string {
   return digits && `phone:${digits}`;
 }
 
+function haveDifferentPhones(record: ImportRecord, customer: StoredEntity): boolean {
+  const [recordKey, customerKey] = [record, customer].map(getPhoneKey);
+  return recordKey !== '' && customerKey !== '' && recordKey !== customerKey;
+}
+
 /** A balance with any history is never changed, so an old list cannot undo payments or repeat a debt. */
 async function updateMatchedCustomer(
   transaction: TransactionContext,
@@ -45,7 +50,12 @@ export const customerImporter: Importer = {
       .select(['id', 'name', 'phone'])
       .where('isArchived', '=', 0)
       .execute();
-    return skipUnnamedRows(matchRecords(records, customers, { keySelectors: [getPhoneKey, getNameKey] }));
+    return skipUnnamedRows(
+      matchRecords(records, customers, {
+        keySelectors: [getPhoneKey, getNameKey],
+        areDistinct: haveDifferentPhones,
+      }),
+    );
   },
 
   async saveRows(transaction, rows) {

@@ -14,6 +14,8 @@ interface MatchOptions {
   keySelectors: readonly KeySelector[];
   /** Matches that a unique key has already decided. */
   knownMatches?: ReadonlyMap<ImportRecord, StoredEntity>;
+  /** True when record and entity share a key but are known to be different. */
+  areDistinct?: (record: ImportRecord, entity: StoredEntity) => boolean;
 }
 
 /**
@@ -23,7 +25,7 @@ interface MatchOptions {
 export function matchRecords(
   records: readonly ImportRecord[],
   entities: readonly StoredEntity[],
-  { keySelectors, knownMatches }: MatchOptions,
+  { keySelectors, knownMatches, areDistinct }: MatchOptions,
 ): ImportPlan {
   const matches = new Map(knownMatches);
 
@@ -51,7 +53,8 @@ export function matchRecords(
         keyRecords.length === 1
           ? keyRecords
           : keyRecords.filter((item) => findMostSpecificSelector(item) === getKey);
-      if (record && otherRecords.length === 0 && !matches.has(record)) matches.set(record, entity);
+      if (!record || otherRecords.length > 0 || matches.has(record)) continue;
+      if (!areDistinct?.(record, entity)) matches.set(record, entity);
     }
   }
 

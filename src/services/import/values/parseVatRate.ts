@@ -11,8 +11,6 @@ export function parseVatRate(
 ): number | null {
   const value = parseNumber(cell, 'percentage', decimalSeparator);
   if (value === null) return null;
-  // A workbook stores a cell that shows 21% as the number 0.21.
-  const isFraction =
-    value < 1 && (typeof cell === 'number' || (vatScale === 'fraction' && !/[%٪]/.test(cell)));
+  const isFraction = value < 1 && vatScale === 'fraction' && !/[%٪]/.test(String(cell));
   return shiftDecimalPoint(isFraction ? value * 100 : value, PERCENT_EXPONENT);
 }
