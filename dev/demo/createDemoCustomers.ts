@@ -7,7 +7,7 @@ import { convertDemoAmount, selectDemoName } from './demoCatalog';
 const CUSTOMERS = [
   {
     names: 'Flat 4, Rose Street|Gül Apartmanı No 4|Piso 4, calle Rosa|شقة 4، شارع الورد',
-    openingBalance: 6000,
+    openingBalance: 9000,
     creditLimit: 15000,
   },
   { names: 'Maria Costa|Ayşe Teyze|Doña Carmen|أم أحمد', openingBalance: 0, creditLimit: null },

@@ -20,7 +20,7 @@ function listWellStockedProducts({ products }: DemoShop) {
 async function collectDebt({ context, currencyCode, customerIds }: DemoShop, daysAgo: number) {
   const customerId = customerIds[daysAgo % customerIds.length] ?? '';
   const { balance } = await getCustomer(context, { customerId });
-  const amount = Math.min(balance, convertDemoAmount(4000, currencyCode));
+  const amount = Math.min(balance, convertDemoAmount(1500, currencyCode));
   if (amount > 0) await recordCustomerPayment(context, { customerId, amount, method: 'cash' });
 }
 

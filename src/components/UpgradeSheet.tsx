@@ -1,4 +1,3 @@
-import { ButtonRow } from './ButtonRow';
 import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -21,6 +20,7 @@ import { Sheet } from '@/ui/sheets/Sheet';
 import { StatusMessage } from '@/ui/StatusMessage';
 import { Text } from '@/ui/Text';
 
+import { ButtonRow } from './ButtonRow';
 import { useDependencies, useSession } from './contexts';
 import { useCommand } from './data/useCommand';
 import { TextSheet } from './form/TextSheet';

@@ -56,6 +56,8 @@ export async function openDatabase(
   try {
     await sql`pragma journal_mode = wal`.execute(database);
     await sql`pragma synchronous = full`.execute(database);
+    // 16 MB holds a catalog of 30,000 products, which search and the stock filters scan. The default is 2 MB.
+    await sql`pragma cache_size = -16000`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
     await migrateDatabase(database);
     await installDerivationTrigger(database);

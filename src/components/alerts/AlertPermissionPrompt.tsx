@@ -1,4 +1,3 @@
-import { ButtonRow } from '../ButtonRow';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
 import { useLocalization } from '@/i18n/useLocalization';
@@ -8,6 +7,7 @@ import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
+import { ButtonRow } from '../ButtonRow';
 import { useAlertPermission } from './useAlertPermission';
 import { useServiceQuery } from '../data/useServiceQuery';
 import { ScreenFooter } from '../screen/ScreenFooter';

@@ -1,12 +1,13 @@
 import { use, useEffect, useState } from 'react';
 
-import { useDependencies } from '../contexts';
-import { useCommand } from '../data/useCommand';
-import { useIsAppActive } from '../useIsAppActive';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { PermissionStatus } from '@/platform/PermissionStatus';
 import { setAlertsEnabled } from '@/services/alerts/alertSettings';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
+
+import { useDependencies } from '../contexts';
+import { useCommand } from '../data/useCommand';
+import { useIsAppActive } from '../useIsAppActive';
 
 /** permission is null until known, and is read again when the app returns from the system settings. */
 export function useAlertPermission() {

@@ -7,10 +7,10 @@ import { TextField } from '@/ui/fields/TextField';
 import { Sheet } from '@/ui/sheets/Sheet';
 import { Text } from '@/ui/Text';
 
-import { ShiftRequiredNotice } from '../shift/ShiftRequiredNotice';
-import { useIsShiftClosed } from '../shift/useIsShiftClosed';
 import { useCommand } from '../data/useCommand';
 import { useForm } from '../form/useForm';
+import { ShiftRequiredNotice } from '../shift/ShiftRequiredNotice';
+import { useIsShiftClosed } from '../shift/useIsShiftClosed';
 
 interface ReversalSheetProps {
   partyType: PartyType;

@@ -1,10 +1,9 @@
-import { parseScaleLabel } from '@/domain/scaleLabel';
-import { listScaleLabelLayouts } from '@/services/business/scaleLabelLayouts';
-import { useServiceQuery } from '../data/useServiceQuery';
 import * as v from 'valibot';
 
+import { parseScaleLabel } from '@/domain/scaleLabel';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import { useLocalization } from '@/i18n/useLocalization';
+import { listScaleLabelLayouts } from '@/services/business/scaleLabelLayouts';
 import { createProduct } from '@/services/catalog/createProduct';
 import { productInputSchema } from '@/services/catalog/productInputSchema';
 import type { ProductSummary } from '@/services/catalog/productSummary';
@@ -13,10 +12,11 @@ import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
 import { useBusiness } from '../contexts';
+import { useProductLimit } from './useProductLimit';
 import { useCommand } from '../data/useCommand';
+import { useServiceQuery } from '../data/useServiceQuery';
 import { useForm } from '../form/useForm';
 import { VatRateChips } from '../form/VatRateChips';
-import { useProductLimit } from './useProductLimit';
 
 const formSchema = v.pick(productInputSchema, ['name', 'vatRateBasisPoints']);
 

@@ -1,10 +1,10 @@
-import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
-import { hasErrorCode } from '@/domain/errors/DomainError';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { use, useState } from 'react';
 
+import { hasErrorCode } from '@/domain/errors/DomainError';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { PickedFile } from '@/platform/DocumentPicker';
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import { createTransferDecoder } from '@/services/transfer/qrTransfer';
 import { Button } from '@/ui/Button';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';

@@ -1,8 +1,8 @@
-import { ButtonRow } from '@/components/ButtonRow';
 import Share from 'lucide-react-native/icons/share';
 import { use, useState } from 'react';
 
 import { CorruptionHandlerContext } from '@/components/backup/CorruptionHandlerContext';
+import { ButtonRow } from '@/components/ButtonRow';
 import { useDependencies, useServiceContext } from '@/components/contexts';
 import { useCommand } from '@/components/data/useCommand';
 import { TaskProgress } from '@/components/TaskProgress';

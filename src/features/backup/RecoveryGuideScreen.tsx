@@ -1,4 +1,3 @@
-import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -10,6 +9,7 @@ import type { ScreenProps } from '@/components/navigation/Routes';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { useLocalization } from '@/i18n/useLocalization';
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import { Button } from '@/ui/Button';
 import { IconTile } from '@/ui/IconTile';
 import { Illustration } from '@/ui/Illustration';

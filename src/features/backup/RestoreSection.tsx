@@ -1,10 +1,10 @@
-import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import { useNavigation } from '@react-navigation/native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 
 import { useDependencies } from '@/components/contexts';
 import type { LongTask } from '@/components/useLongTask';
 import { useLocalization } from '@/i18n/useLocalization';
+import { MAXIMUM_ARCHIVE_BYTE_COUNT } from '@/services/backup/archive/archiveLimits';
 import type { RestoreSource } from '@/services/backup/restore';
 import { NavigationRow } from '@/ui/NavigationRow';
 import { RowGroup } from '@/ui/RowGroup';

@@ -1,4 +1,3 @@
-import { MAXIMUM_FILE_BYTE_COUNT } from '@/services/import/table/importLimits';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import type { ScreenProps } from '@/components/navigation/Routes';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { useLocalization } from '@/i18n/useLocalization';
+import { MAXIMUM_FILE_BYTE_COUNT } from '@/services/import/table/importLimits';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';

@@ -1,7 +1,6 @@
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
-
-import { HeadlineAmount } from '@/components/HeadlineAmount';
 
 /** Shows magnitudes, because a supplier return stores negative totals. */
 export function DeliveryTotal({ delivery }: { delivery: { netTotal: Money; vatTotal: Money } }) {

@@ -1,4 +1,3 @@
-import { formatLineName } from '@/i18n/formatLineName';
 import { clamp } from 'es-toolkit/math';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { DomainError } from '@/domain/errors/DomainError';
 import type { Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { SaleDetailLine } from '@/services/sales/getSaleDetail';
 import { IconButton } from '@/ui/IconButton';

@@ -1,6 +1,6 @@
-import { formatLineName } from '@/i18n/formatLineName';
 import { compact } from 'es-toolkit/array';
 
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import {
   formatLinePrice,

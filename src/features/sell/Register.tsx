@@ -5,9 +5,9 @@ import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
+import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
-import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { SearchField } from '@/ui/fields/SearchField';

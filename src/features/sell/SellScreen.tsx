@@ -1,5 +1,6 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Coins from 'lucide-react-native/icons/coins';
+import History from 'lucide-react-native/icons/history';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Store from 'lucide-react-native/icons/store';
@@ -16,7 +17,6 @@ import { findOpenShift } from '@/services/shifts/currentShift';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
-import History from 'lucide-react-native/icons/history';
 
 import { Register } from './Register';
 import { ShiftChip } from './ShiftChip';

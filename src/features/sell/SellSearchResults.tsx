@@ -1,9 +1,9 @@
-import type { NewCartLine } from '@/domain/cart/Cart';
-import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
 import { useIsOwner, useServiceContext } from '@/components/contexts';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
 import { extractTypedBarcode } from '@/domain/barcode';
+import type { NewCartLine } from '@/domain/cart/Cart';
 import { useLocalization } from '@/i18n/useLocalization';
+import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
 

@@ -4,10 +4,10 @@ import type { CartLine, Discount, NewCartLine } from '@/domain/cart/Cart';
 import { createCartLine } from '@/domain/cart/createCartLine';
 import { priceCart } from '@/domain/cart/priceCart';
 import { calculateLineAmount } from '@/domain/salePricing';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { useCartStore } from './cart/CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 import { DiscountSheet } from './sheets/DiscountSheet';
 import { HeldCartsSheet } from './sheets/HeldCartsSheet';
 import { LineMenuSheet } from './sheets/LineMenuSheet';

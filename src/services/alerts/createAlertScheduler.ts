@@ -1,7 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { Mutex } from 'es-toolkit/promise';
+
 import type { Localization } from '@/i18n/createLocalization';
 import type { Notifications, ScheduledNotification } from '@/platform/Notifications';
-import { Mutex } from 'es-toolkit/promise';
-import { isEqual } from 'es-toolkit/predicate';
 
 import { getAlertSettings } from './alertSettings';
 import { planStockAlerts } from './planStockAlerts';

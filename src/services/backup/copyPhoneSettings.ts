@@ -1,8 +1,8 @@
-import { writeLocalValue } from '../localValues';
-import { IS_STAFF_MODE_ACTIVE } from '../session/role';
 import type { Database } from '@/database/Database';
 
 import { findBusiness } from '../business/getBusiness';
+import { writeLocalValue } from '../localValues';
+import { IS_STAFF_MODE_ACTIVE } from '../session/role';
 
 /** The keys of the local values that describe this phone, whichever data it holds. */
 const PHONE_SETTING_KEYS = ['preferences', 'alertSettings', 'paperWidthMm', 'backupDirectory'];

@@ -9,10 +9,10 @@ import { DomainError } from '@/domain/errors/DomainError';
 import { createIdGenerator } from '../createIdGenerator';
 import { divideProgress } from '../divideProgress';
 import type { LongTaskOptions } from '../longTask';
+import { createRejectionHandler } from './archive/createRejectionHandler';
 import { findInconsistency } from './archive/findInconsistency';
 import { loadArchive } from './archive/loadArchive';
 import type { Archive } from './archive/openArchive';
-import { createRejectionHandler } from './archive/createRejectionHandler';
 import type { BackupDependencies } from './BackupDependencies';
 
 const LOAD_CACHE_KIBIBYTES = 32_000;

@@ -1,11 +1,11 @@
-import { writeLocalValue } from '../localValues';
-import { getRole, IS_STAFF_MODE_ACTIVE } from '../session/role';
 import { corruptDatabase } from '@test/support/corruptDatabase';
 import { createTestPhone } from '@test/support/createTestPhone';
 import { createTradingPhone, restartPhone, restoreBackup } from '@test/support/restoreBackup';
 
+import { writeLocalValue } from '../localValues';
 import { listLocalCopies } from './localCopies';
 import { takeSnapshot } from './takeSnapshot';
+import { getRole, IS_STAFF_MODE_ACTIVE } from '../session/role';
 
 test('keeps the last two snapshots, also when the clock goes back', async () => {
   const { context, dependencies } = await createTestPhone();

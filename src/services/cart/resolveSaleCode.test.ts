@@ -1,8 +1,8 @@
-import { archiveProduct } from '../catalog/archiveProduct';
 import { createTestContext } from '@test/support/createTestContext';
 
 import { resolveSaleCode } from './resolveSaleCode';
 import { replaceScaleLabelLayouts } from '../business/scaleLabelLayouts';
+import { archiveProduct } from '../catalog/archiveProduct';
 import { createProduct } from '../catalog/createProduct';
 
 async function createContextWithLayouts() {

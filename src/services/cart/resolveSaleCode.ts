@@ -1,5 +1,5 @@
-import { createCartLine, getFixedAmountFields } from '@/domain/cart/createCartLine';
 import type { NewCartLine } from '@/domain/cart/Cart';
+import { createCartLine, getFixedAmountFields } from '@/domain/cart/createCartLine';
 import { getCurrencyExponent } from '@/domain/currency';
 import type { Money } from '@/domain/money';
 import { QUANTITY_EXPONENT } from '@/domain/quantity';

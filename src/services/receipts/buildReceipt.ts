@@ -1,8 +1,8 @@
-import { formatLineName } from '@/i18n/formatLineName';
 import { compact } from 'es-toolkit/array';
 
 import { ONE_UNIT } from '@/domain/quantity';
 import type { Localization } from '@/i18n/createLocalization';
+import { formatLineName } from '@/i18n/formatLineName';
 
 import type { Receipt, ReceiptRow } from './Receipt';
 import {

@@ -1,4 +1,3 @@
-import { archiveProduct } from '../catalog/archiveProduct';
 import { createShiftContext } from '@test/support/createShiftContext';
 import { createTestContext } from '@test/support/createTestContext';
 import { getAccountBalances } from '@test/support/getAccountBalances';
@@ -6,6 +5,7 @@ import { sellAmount, sellProduct } from '@test/support/sellProduct';
 
 import { recordSale } from './recordSale';
 import { updateBusiness } from '../business/updateBusiness';
+import { archiveProduct } from '../catalog/archiveProduct';
 import { createProduct, createProducts } from '../catalog/createProduct';
 import { getProductSummary } from '../catalog/productSummary';
 import { createCustomer } from '../customers/createCustomer';

@@ -20,8 +20,8 @@ import {
   type Columns,
 } from './changeSetFormat';
 import { MAXIMUM_TIMESTAMP } from '../backup/archive/archiveLimits';
-import { inflateEntry } from '../backup/archive/inflateEntry';
 import { createRejectionHandler } from '../backup/archive/createRejectionHandler';
+import { inflateEntry } from '../backup/archive/inflateEntry';
 
 export interface ChangeSet {
   manifest: ChangeSetManifest;

@@ -1,6 +1,3 @@
-import { addCountedQuantity } from '../stockCounts/countedQuantity';
-import { postStockCountDraft } from '../stockCounts/postStockCountDraft';
-import { startStockCount } from '../stockCounts/stockCountDraft';
 import { createTwoPhones } from '@test/simulation/createTwoPhones';
 import { restorePhone, sendChanges, takeBackup } from '@test/simulation/phoneActions';
 import { getAccountBalances } from '@test/support/getAccountBalances';
@@ -12,6 +9,9 @@ import { recordDelivery } from '../deliveries/recordDelivery';
 import type { ServiceContext } from '../ServiceContext';
 import { recordStockCount } from '../stock/recordStockCount';
 import { StockMovementBuilder } from '../stock/StockMovementBuilder';
+import { addCountedQuantity } from '../stockCounts/countedQuantity';
+import { postStockCountDraft } from '../stockCounts/postStockCountDraft';
+import { startStockCount } from '../stockCounts/stockCountDraft';
 
 async function getStockState(context: ServiceContext, productId: string) {
   return (await StockMovementBuilder.load(context, [productId])).getProductStock(productId).state;

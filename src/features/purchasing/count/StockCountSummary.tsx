@@ -1,14 +1,13 @@
 import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { StockCountReview } from '@/services/stockCounts/reviewStockCount';
 import { Notice } from '@/ui/Notice';
 import { RowGroup } from '@/ui/RowGroup';
 import { useTheme } from '@/ui/theme';
 import { ValueRow } from '@/ui/ValueRow';
-
-import { HeadlineAmount } from '@/components/HeadlineAmount';
 
 function sumValueDifferences(differences: StockCountReview['differences']) {
   return sumBy(differences, (difference) => difference.valueDifference);

@@ -1,5 +1,4 @@
 import { FieldRow } from '@/components/form/FieldRow';
-
 import { listCashRoundingSteps } from '@/domain/currency';
 import { parseInput } from '@/domain/parseInput';
 import { useLocalization } from '@/i18n/useLocalization';

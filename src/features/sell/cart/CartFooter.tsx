@@ -1,4 +1,3 @@
-import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useNavigation } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pause from 'lucide-react-native/icons/pause';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { priceCart } from '@/domain/cart/priceCart';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { listHeldCarts } from '@/services/cart/heldCarts';
 import { Button } from '@/ui/Button';
@@ -18,9 +18,9 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useCartState, useCartStore } from './CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from '../SellSheets';
 
 interface CartFooterProps {

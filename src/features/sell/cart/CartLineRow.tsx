@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CartLine } from '@/domain/cart/Cart';
 import { calculateLineDiscount, calculateLineSubtotal } from '@/domain/cart/priceCart';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Badge } from '@/ui/Badge';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import { formatLineName } from '@/i18n/formatLineName';
 import { QuantityStepper } from './QuantityStepper';
 import { StockWarning } from './StockWarning';
 import type { OpenSellSheet } from '../SellSheets';

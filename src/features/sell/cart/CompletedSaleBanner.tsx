@@ -21,7 +21,7 @@ export function CompletedSaleBanner({
   onShowReceipt: () => void;
 }) {
   const colors = useTheme().tones.green;
-  const { t, formatMoney } = useLocalization();
+  const { t } = useLocalization();
   const change = calculateChange(payments);
   const title = change > 0 ? t('sell.changeAmount', { change }) : t('sell.saleCompleted');
   const [firstPayment, secondPayment] = payments;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CartLine } from '@/domain/cart/Cart';
 import { isCountableLine } from '@/domain/cart/cartEdits';
 import { ONE_UNIT } from '@/domain/quantity';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -14,7 +15,6 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { useCartStore } from './CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 
 export function QuantityStepper({ line, onEdit }: { line: CartLine; onEdit: () => void }) {
   const theme = useTheme();

@@ -1,4 +1,3 @@
-import { Notice } from '@/ui/Notice';
 import { sumBy } from 'es-toolkit/math';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
@@ -19,6 +18,7 @@ import type { Customer } from '@/services/customers/getCustomer';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Keypad } from '@/ui/keypad/Keypad';
+import { Notice } from '@/ui/Notice';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { ConfirmSheet } from '@/ui/sheets/ConfirmSheet';
 import { Text } from '@/ui/Text';

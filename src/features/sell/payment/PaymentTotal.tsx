@@ -1,5 +1,4 @@
 import { HeadlineAmount } from '@/components/HeadlineAmount';
-
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
 

@@ -1,8 +1,8 @@
 import { ProductScanner } from '@/components/scanner/ProductScanner';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { useCartState } from '../cart/CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 
 interface CartScannerProps {
   onScan: (code: string) => unknown;

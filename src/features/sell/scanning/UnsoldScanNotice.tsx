@@ -1,6 +1,6 @@
-import { useProductLimit } from '@/components/product/useProductLimit';
 import { useIsOwner } from '@/components/contexts';
 import { useCommand } from '@/components/data/useCommand';
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
 import { useLocalization } from '@/i18n/useLocalization';
 import { reactivateProduct } from '@/services/catalog/archiveProduct';

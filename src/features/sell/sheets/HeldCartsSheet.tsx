@@ -4,6 +4,7 @@ import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import type { Cart } from '@/domain/cart/Cart';
 import { priceCart } from '@/domain/cart/priceCart';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { listHeldCarts } from '@/services/cart/heldCarts';
 import { IconTile } from '@/ui/IconTile';
@@ -11,7 +12,6 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/sheets/Sheet';
 
-import { formatLineName } from '@/i18n/formatLineName';
 import { useSwitchCart } from '../cart/useSwitchCart';
 
 export function HeldCartsSheet({ onClose }: { onClose: () => void }) {

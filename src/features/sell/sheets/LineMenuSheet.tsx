@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import type { CartLine } from '@/domain/cart/Cart';
 import { calculateLineDiscount } from '@/domain/cart/priceCart';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { MenuSheet } from '@/ui/sheets/MenuSheet';
 
 import { useCartStore } from '../cart/CartProvider';
-import { formatLineName } from '@/i18n/formatLineName';
 import type { OpenSellSheet } from '../SellSheets';
 
 export function LineMenuSheet({ line, openSheet }: { line: CartLine; openSheet: OpenSellSheet }) {

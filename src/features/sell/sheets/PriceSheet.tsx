@@ -1,13 +1,13 @@
-import { ScanRefusalInput } from './ScanRefusalInput';
 import { useState } from 'react';
 
 import { VatRateChips } from '@/components/form/VatRateChips';
 import type { NewCartLine } from '@/domain/cart/Cart';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
-import { formatLineName } from '@/i18n/formatLineName';
+import { ScanRefusalInput } from './ScanRefusalInput';
 
 interface PriceSheetProps {
   line: NewCartLine;

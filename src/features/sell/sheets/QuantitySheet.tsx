@@ -1,15 +1,15 @@
-import { ScanRefusalInput } from './ScanRefusalInput';
 import { useState } from 'react';
 
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { getFixedAmountFields } from '@/domain/cart/createCartLine';
 import { calculateLineAmount } from '@/domain/salePricing';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
-import { formatLineName } from '@/i18n/formatLineName';
+import { ScanRefusalInput } from './ScanRefusalInput';
 
 interface QuantitySheetProps {
   line: NewCartLine;

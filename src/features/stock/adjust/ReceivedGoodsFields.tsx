@@ -1,5 +1,6 @@
 import { useSession } from '@/components/contexts';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SupplierField } from '@/components/supplier/SupplierField';
 import { DELIVERY_METHODS, priceDeliveryLine } from '@/domain/deliveryPricing';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -8,7 +9,6 @@ import { SelectField } from '@/ui/fields/SelectField';
 import { RowGroup } from '@/ui/RowGroup';
 import { ValueRow } from '@/ui/ValueRow';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import type { AdjustmentFieldsProps } from './adjustmentForm';
 
 export function ReceivedGoodsFields({ form, product }: AdjustmentFieldsProps) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCommand } from '@/components/data/useCommand';
 import { FormScreen } from '@/components/form/FormScreen';
+import { NoteField } from '@/components/form/NoteField';
 import { useForm } from '@/components/form/useForm';
 import type { ScreenProps } from '@/components/navigation/Routes';
 import { ProductIcon } from '@/components/product/ProductIcon';
@@ -9,7 +10,6 @@ import type { Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductDetail } from '@/services/catalog/getProductDetail';
 import { NumberField } from '@/ui/fields/NumberField';
-import { NoteField } from '@/components/form/NoteField';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { SegmentedControl } from '@/ui/SegmentedControl';

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCommand } from '@/components/data/useCommand';
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { useLocalization } from '@/i18n/useLocalization';
 import { reactivateProduct } from '@/services/catalog/archiveProduct';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
-
-import { useProductLimit } from '@/components/product/useProductLimit';
 
 export function ProductDetailFooter({ product }: { product: ProductSummary }) {
   const { t } = useLocalization();

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { useCurrentDate } from '@/components/contexts';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Quantity, Unit } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -14,7 +15,6 @@ import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { DateSheet } from '@/ui/sheets/DateSheet';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import type { ProductFormValues } from './productFormValues';
 
 type DraftBatch = ProductFormValues['batches'][number];

@@ -1,3 +1,4 @@
+import { FieldRow } from '@/components/form/FieldRow';
 import { useForm } from '@/components/form/useForm';
 import type { Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -7,7 +8,6 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { Sheet } from '@/ui/sheets/Sheet';
 import { Text } from '@/ui/Text';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import { BarcodeField } from './BarcodeField';
 
 interface ExtraBarcodeSheetProps {

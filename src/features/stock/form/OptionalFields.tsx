@@ -1,3 +1,4 @@
+import { FieldRow } from '@/components/form/FieldRow';
 import { SupplierField } from '@/components/supplier/SupplierField';
 import { useLocalization } from '@/i18n/useLocalization';
 import { TextField } from '@/ui/fields/TextField';
@@ -6,7 +7,6 @@ import { RowGroup } from '@/ui/RowGroup';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import { ExtraBarcodesField } from './ExtraBarcodesField';
 import { IconField } from './IconField';
 import type { ProductFieldsProps } from './ProductFieldsProps';

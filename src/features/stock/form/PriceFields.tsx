@@ -1,13 +1,13 @@
 import { useSession } from '@/components/contexts';
+import { FieldRow } from '@/components/form/FieldRow';
 import { VatRateField } from '@/components/form/VatRateField';
 import { calculateMargin, type ProductPrices } from '@/domain/margin';
 import { useLocalization } from '@/i18n/useLocalization';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Notice } from '@/ui/Notice';
 
-import { CategoryField } from '../categories/CategoryField';
-import { FieldRow } from '@/components/form/FieldRow';
 import type { ProductFieldsProps } from './ProductFieldsProps';
+import { CategoryField } from '../categories/CategoryField';
 
 export function PriceFields({ form, product }: ProductFieldsProps) {
   const { t } = useLocalization();

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { useForm } from '@/components/form/useForm';
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { DomainError, hasErrorCode } from '@/domain/errors/DomainError';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductDetail } from '@/services/catalog/getProductDetail';
 import { TextField } from '@/ui/fields/TextField';
 
-import { useProductLimit } from '@/components/product/useProductLimit';
 import { BarcodeField } from './BarcodeField';
 import { DeleteProductButton } from './DeleteProductButton';
 import { OptionalFields } from './OptionalFields';

@@ -1,12 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 
+import { FieldRow } from '@/components/form/FieldRow';
 import { UNITS } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
 import { NumberField } from '@/ui/fields/NumberField';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-import { FieldRow } from '@/components/form/FieldRow';
 import { BatchesField } from './BatchesField';
 import type { ProductFieldsProps } from './ProductFieldsProps';
 

@@ -5,9 +5,9 @@ import type { PickedFile } from '@/platform/DocumentPicker';
 import type { ReadableFile } from '@/platform/FileSystem';
 
 import { BYTES_PER_MEGABYTE, MAXIMUM_ARCHIVE_MEGABYTES, MAXIMUM_ENTRY_BYTE_COUNT } from './archiveLimits';
+import { createRejectionHandler } from './createRejectionHandler';
 import { inflateEntry } from './inflateEntry';
 import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type TableFile } from './manifest';
-import { createRejectionHandler } from './createRejectionHandler';
 import type { LongTaskOptions } from '../../longTask';
 import { loadZipEntry, readZipDirectory } from '../../zip/zipDirectory';
 import type { BackupDependencies } from '../BackupDependencies';
