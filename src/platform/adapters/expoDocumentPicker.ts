@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -8,7 +9,7 @@ import type { DocumentPicker } from '../DocumentPicker';
 const USES_PICKER_COPY = Platform.OS !== 'android';
 
 async function copyToCache(uri: string): Promise<string> {
-  const cacheFile = new File(Paths.cache, 'picked-file');
+  const cacheFile = new File(Paths.cache, randomUUID());
   await new File(uri).copy(cacheFile, { overwrite: true });
   return cacheFile.uri;
 }
