@@ -45,6 +45,7 @@ function createScreenProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...commonConfig,

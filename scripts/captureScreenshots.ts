@@ -3,12 +3,12 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit/function';
 
-import { getLaunchOptions } from './browser/launchOptions';
 import { PreviewApp } from './browser/PreviewApp';
 import { startPreviewServer } from './browser/startPreviewServer';
+import { withBrowserPage } from './browser/withBrowserPage';
 import type { Scenario } from './screenshots/Scenario';
 import { VARIANTS, type Variant } from './screenshots/variants';
 
@@ -29,7 +29,7 @@ async function loadScenarios(): Promise<Scenario[]> {
 }
 
 interface CaptureTarget {
-  browser: Browser;
+  page: Page;
   previewUrl: string;
   outputDirectory: string;
 }
@@ -37,16 +37,8 @@ interface CaptureTarget {
 async function runScenario(
   scenario: Scenario,
   variant: Variant,
-  { browser, previewUrl, outputDirectory }: CaptureTarget,
+  { page, previewUrl, outputDirectory }: CaptureTarget,
 ) {
-  const { locale, colorScheme, viewport } = variant;
-  const page = await browser.newPage({
-    locale,
-    colorScheme,
-    viewport,
-    deviceScaleFactor: 1.5,
-    reducedMotion: 'reduce',
-  });
   page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.message}`));
 
   async function captureScreen(stateName: string) {
@@ -72,8 +64,6 @@ async function runScenario(
     console.error(`Failed: scenario=${scenario.name}, variant=${variant.name}`, error);
     await captureScreen('failure');
     process.exitCode = 1;
-  } finally {
-    await page.close();
   }
 }
 
@@ -89,16 +79,25 @@ async function captureScreenshots() {
   );
   const variants = VARIANTS.filter((variant) => values.variants?.split(',').includes(variant.name) ?? true);
 
-  const browser = await chromium.launch(getLaunchOptions());
   const server = await startPreviewServer(['--no-dev']);
   try {
     for (const variant of variants) {
-      for (const scenario of scenarios)
-        await runScenario(scenario, variant, { browser, previewUrl: server.url, outputDirectory });
+      const { locale, colorScheme, viewport } = variant;
+      const options = {
+        locale,
+        colorScheme,
+        viewport,
+        deviceScaleFactor: 1.5,
+        reducedMotion: 'reduce',
+      } as const;
+      for (const scenario of scenarios) {
+        await withBrowserPage(options, (page) =>
+          runScenario(scenario, variant, { page, previewUrl: server.url, outputDirectory }),
+        );
+      }
     }
   } finally {
     server.stop();
-    await browser.close();
   }
 }
 

@@ -1,9 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useServiceContext } from '../contexts';
+import { useRefreshQueries } from './useRefreshQueries';
 
 /**
  * Binds a write service to the app's context. It resolves once the focused screen shows the change.
@@ -13,15 +13,13 @@ export function useCommand<Inputs extends unknown[], Result>(
   service: (context: ServiceContext, ...inputs: Inputs) => Promise<Result>,
 ): (...inputs: Inputs) => Promise<Result> {
   const context = useServiceContext();
-  const queryClient = useQueryClient();
+  const refreshQueries = useRefreshQueries();
   return useCallback(
     async (...inputs) => {
       const result = await service(context, ...inputs);
-      // A first fetch that is still running may have read rows from before the command.
-      await queryClient.cancelQueries();
-      await queryClient.invalidateQueries();
+      await refreshQueries();
       return result;
     },
-    [context, queryClient, service],
+    [context, refreshQueries, service],
   );
 }

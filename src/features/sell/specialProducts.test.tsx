@@ -101,7 +101,6 @@ describe('weighed product', () => {
     await fireEvent.press(screen.getByRole('radio', { name: 'Amount' }));
     await typeOnKeypad('20');
     await pressButton(/^Add · /);
-    await pressButton('Show cart');
 
     await pressButton('Edit Cheese');
     await pressButton('Price');

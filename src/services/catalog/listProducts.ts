@@ -29,9 +29,13 @@ export async function listProducts(
   let productIds = database
     .selectFrom('product')
     .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
-    .select('product.id')
-    .where(filter === 'all' ? sql<SqlBool>`product.isArchived = 0` : IS_ACTIVE_BY_PRIMARY_KEY)
-    .where(buildStockFilterConditions(getCurrentDate(clock))[filter]);
+    .select('product.id');
+  productIds =
+    filter === 'all'
+      ? productIds.where(sql<SqlBool>`product.isArchived = 0`)
+      : productIds
+          .where(IS_ACTIVE_BY_PRIMARY_KEY)
+          .where(buildStockFilterConditions(getCurrentDate(clock))[filter]);
   if (query) productIds = productIds.where(await buildSearchCondition(database, query));
   if (categoryId) productIds = productIds.where('product.categoryId', '=', categoryId);
   if (isFavorite) productIds = productIds.where('product.isFavorite', '=', 1);

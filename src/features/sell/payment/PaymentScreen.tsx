@@ -3,9 +3,9 @@ import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
 import { useState } from 'react';
 
-import { useDependencies } from '@/components/contexts';
+import { useDependencies, useServiceContext } from '@/components/contexts';
 import { CustomerPickerSheet } from '@/components/customer/CustomerPickerSheet';
-import { useCommand } from '@/components/data/useCommand';
+import { useRefreshQueries } from '@/components/data/useRefreshQueries';
 import type { ScreenProps } from '@/components/navigation/Routes';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
@@ -37,7 +37,8 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   const { haptics } = useDependencies();
   const isShortScreen = useIsShortScreen();
   const store = useCartStore();
-  const recordCartSale = useCommand(sellCart);
+  const context = useServiceContext();
+  const refreshQueries = useRefreshQueries();
   // The snapshot keeps the sale's id and figures while the screen closes, so a late tap records no second sale.
   const [cart] = useState(store.getState().cart);
   const { total, vatTotal } = priceCart(cart);
@@ -59,7 +60,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
 
   async function completeSale(isCreditLimitConfirmed: boolean) {
     try {
-      await recordCartSale(cart, {
+      await sellCart(context, cart, {
         payments,
         customerId: creditAmount > 0 ? customer?.id : null,
         isCreditLimitConfirmed,
@@ -68,6 +69,8 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
       if (hasErrorCode(error, 'creditLimitExceeded')) return setOpenSheet('creditLimit');
       throw error;
     }
+    // Unlike after useCommand, the next sale does not wait for the refetch.
+    void refreshQueries();
     if (store.getState().cart.id !== cart.id) return;
     store.startNextSale({ saleId: cart.id, payments });
     haptics.playFeedback('success');
