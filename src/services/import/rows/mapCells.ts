@@ -10,12 +10,12 @@ const FREE_TEXT_FIELDS: readonly RecordField[] = ['name', 'categoryName', 'suppl
 
 export type CellsByField = Partial<Record<RecordField, Cell>>;
 
-/** Adds the rate of a tax column to vatCell, as a fraction. Any text but yes or no is passed on as a rate. */
+/** Adds the rate of a tax column to vatCell, as a percentage. Any text but yes or no is passed on as a rate. */
 function addTaxFlag(vatCell: Cell | undefined, flagCell: Cell, columnName: Cell = ''): Cell {
   if (typeof vatCell === 'string') return vatCell;
   const isTaxed = parseFlag(flagCell);
   const percentage = isTaxed ? parseHeaderRate(String(columnName)) : 0;
-  return isTaxed === null || percentage === null ? flagCell : (vatCell ?? 0) + percentage / 100;
+  return isTaxed === null || percentage === null ? flagCell : (vatCell ?? 0) + percentage;
 }
 
 /** Returns the non-blank cells of row. */
