@@ -8,6 +8,7 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { Badge } from '@/ui/Badge';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsNarrowScreen } from '@/ui/useIsNarrowScreen';
 
 import { QuantityStepper } from './QuantityStepper';
 import { StockWarning } from './StockWarning';
@@ -15,9 +16,6 @@ import type { OpenSellSheet } from '../SellSheets';
 
 const MINIMUM_NAME_WIDTH = 76;
 const PRICE_CHARACTER_WIDTH = 8;
-
-/** On a narrower screen, the total sits above the stepper. */
-const MINIMUM_THREE_COLUMN_WIDTH = 350;
 
 export const CartLineRow = memo(function CartLineRow({
   line,
@@ -27,7 +25,8 @@ export const CartLineRow = memo(function CartLineRow({
   openSheet: OpenSellSheet;
 }) {
   const { t, formatMoney, formatUnitPrice } = useLocalization();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const name = formatLineName(line, t);
   const discountAmount = calculateLineDiscount(line);
   // When the unit price does not fit beside the stepper, the stepper and the total move to a second row.
@@ -51,7 +50,7 @@ export const CartLineRow = memo(function CartLineRow({
           {line.productId !== null && <StockWarning productId={line.productId} />}
         </View>
       </Touchable>
-      <View style={width < MINIMUM_THREE_COLUMN_WIDTH ? styles.stackedFigures : styles.figures}>
+      <View style={isNarrowScreen ? styles.stackedFigures : styles.figures}>
         <QuantityStepper line={line} onEdit={() => openSheet({ type: 'quantity', line })} />
         <Text weight={600} align="end" style={styles.total}>
           {formatMoney(calculateLineSubtotal(line))}

@@ -12,6 +12,7 @@ import { ScrollContent } from '@/ui/ScrollContent';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { StatusMessage } from '@/ui/StatusMessage';
 import { useTheme } from '@/ui/theme';
+import { useIsNarrowScreen } from '@/ui/useIsNarrowScreen';
 
 import { CartLineRow } from './CartLineRow';
 import { useCartState, useCartStore } from './CartProvider';
@@ -21,6 +22,7 @@ import type { OpenSellSheet } from '../SellSheets';
 export function CartPanel({ openSheet }: { openSheet: OpenSellSheet }) {
   const theme = useTheme();
   const { t, formatMoney } = useLocalization();
+  const isNarrowScreen = useIsNarrowScreen();
   const store = useCartStore();
   const cart = useCartState((state) => state.cart);
   const switchCart = useSwitchCart();
@@ -36,8 +38,8 @@ export function CartPanel({ openSheet }: { openSheet: OpenSellSheet }) {
   return (
     <ScrollContent>
       <SectionTitle title={t('common.itemCount', { count: cart.lines.length })}>
-        <Chip icon={Percent} label={t('sell.discount')} onPress={editDiscount} />
-        <Chip icon={Pause} label={t('sell.hold')} onPress={() => switchCart()} />
+        <Chip icon={isNarrowScreen ? undefined : Percent} label={t('sell.discount')} onPress={editDiscount} />
+        <Chip icon={isNarrowScreen ? undefined : Pause} label={t('sell.hold')} onPress={() => switchCart()} />
       </SectionTitle>
       <RowGroup>
         {cart.lines.map((line) => (
