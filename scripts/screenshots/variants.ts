@@ -8,7 +8,7 @@ export interface Variant {
   viewport: { width: number; height: number };
 }
 
-const PHONE = { width: 390, height: 790 };
+const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
 export const VARIANTS: Variant[] = [
