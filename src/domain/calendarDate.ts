@@ -1,3 +1,6 @@
+import { chunk } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+
 /** A date without a time zone, as `YYYY-MM-DD` in ASCII digits. Compares correctly as text. */
 export type CalendarDate = string;
 
@@ -27,4 +30,14 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function isCalendarDate(text: string): boolean {
   const epochMs = Date.parse(text);
   return !Number.isNaN(epochMs) && getCalendarDate(epochMs, 0) === text;
+}
+
+/** Returns the six weeks, Monday first, that cover the month of date. */
+export function listMonthWeeks(date: CalendarDate): CalendarDate[][] {
+  const firstDate = `${date.slice(0, 7)}-01`;
+  const daysSinceMonday = (new Date(firstDate).getUTCDay() + 6) % 7;
+  return chunk(
+    range(6 * 7).map((dayIndex) => addCalendarDays(firstDate, dayIndex - daysSinceMonday)),
+    7,
+  );
 }

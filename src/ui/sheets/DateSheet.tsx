@@ -1,14 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { range } from 'es-toolkit/math';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 
-import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { listMonthWeeks, type CalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/useLocalization';
 
 import { Card } from '../Card';
@@ -19,11 +18,6 @@ import { useTheme } from '../theme';
 import { RADIUS } from '../tokens';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
-
-const REFERENCE_MONDAY = '2024-01-01';
-
-/** Replaces the library's header, whose month names are global and which cannot page by year. */
-const EmptyHeader = () => null;
 
 interface DateSheetProps {
   title: string;
@@ -48,6 +42,7 @@ export function DateSheet({
   const theme = useTheme();
   const { t, language, formatDate, formatDatePattern } = useLocalization();
   const [visibleDate, setVisibleDate] = useState(value ?? currentDate);
+  const weeks = listMonthWeeks(visibleDate);
 
   function renderPager(unit: 'Month' | 'Year', monthCount: number, pattern: string) {
     const shiftMonths = (offset: number) =>
@@ -71,24 +66,24 @@ export function DateSheet({
     );
   }
 
-  function renderDay({ date }: { date?: DateData }) {
-    if (!date) return null;
-    const { dateString, day } = date;
-    const isSelected = dateString === value;
+  function renderDay(date: CalendarDate) {
+    if (!isSameMonth(parseISO(date), parseISO(visibleDate))) return <View key={date} style={styles.day} />;
+    const isSelected = date === value;
     return (
       <Touchable
-        label={formatDate(dateString)}
+        key={date}
+        label={formatDate(date)}
         aria-selected={isSelected}
-        disabled={dateString < (minimumDate ?? dateString) || dateString > (maximumDate ?? dateString)}
-        onPress={() => onSelect(dateString)}
+        disabled={date < (minimumDate ?? date) || date > (maximumDate ?? date)}
+        onPress={() => onSelect(date)}
         style={[
           styles.day,
-          dateString === currentDate && { backgroundColor: theme.tones.green.fill },
+          date === currentDate && { backgroundColor: theme.tones.green.fill },
           isSelected && { backgroundColor: theme.primary },
         ]}
       >
         <Text weight={500} color={isSelected ? theme.onPrimary : theme.text} maxFontSizeMultiplier={1.4}>
-          {day}
+          {formatDatePattern(date, 'd')}
         </Text>
       </Touchable>
     );
@@ -102,30 +97,23 @@ export function DateSheet({
       </View>
       <Card style={styles.card}>
         <View aria-hidden style={styles.weekdays}>
-          {range(7).map((dayIndex) => (
+          {weeks[0]?.map((date) => (
             <Text
-              key={dayIndex}
+              key={date}
               variant="label"
               align="center"
               maxFontSizeMultiplier={1.4}
               style={layoutStyles.fill}
             >
-              {formatDatePattern(
-                addCalendarDays(REFERENCE_MONDAY, dayIndex),
-                language === 'ar' ? 'EEEEE' : 'EEE',
-              )}
+              {formatDatePattern(date, language === 'ar' ? 'EEEEE' : 'EEE')}
             </Text>
           ))}
         </View>
-        <Calendar
-          initialDate={visibleDate}
-          firstDay={1}
-          hideExtraDays
-          customHeader={EmptyHeader}
-          dayComponent={renderDay}
-          theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
-          style={styles.calendar}
-        />
+        {weeks.map((week) => (
+          <View key={week[0]} style={styles.week}>
+            {week.map(renderDay)}
+          </View>
+        ))}
       </Card>
     </Sheet>
   );
@@ -134,11 +122,10 @@ export function DateSheet({
 const styles = StyleSheet.create({
   pager: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   card: { paddingHorizontal: 4, paddingVertical: 12 },
-  weekdays: { flexDirection: 'row', paddingHorizontal: 5, paddingBottom: 4 },
-  // Six weeks, so that the pagers do not move between months.
-  calendar: { minHeight: 6 * 44 },
+  weekdays: { flexDirection: 'row', paddingBottom: 4 },
+  week: { flexDirection: 'row' },
   day: {
-    alignSelf: 'stretch',
+    flex: 1,
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
