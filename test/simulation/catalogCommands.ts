@@ -27,7 +27,9 @@ function drawProduct(random: SeededRandom) {
     vatRateBasisPoints: random.drawItem(VAT_RATES),
     unit: random.drawItem(['piece', 'kg'] as const),
     quantity,
-    batches: isDated ? [{ expiryDate: drawExpiryDate(random), quantity: random.drawInteger(1, quantity) }] : [],
+    batches: isDated
+      ? [{ expiryDate: drawExpiryDate(random), quantity: random.drawInteger(1, quantity) }]
+      : [],
     tracksStock: drawChance(random, 90),
   };
 }
@@ -46,7 +48,8 @@ function drawProductPatch(random: SeededRandom) {
 export const CATALOG_COMMANDS = {
   createProduct: {
     weight: 4,
-    run: (context, random) => createProducts(context, [drawProduct(random)], random.drawItem(['opening', 'import'] as const)),
+    run: (context, random) =>
+      createProducts(context, [drawProduct(random)], random.drawItem(['opening', 'import'] as const)),
   },
   updateProduct: {
     weight: 10,
@@ -64,20 +67,25 @@ export const CATALOG_COMMANDS = {
   },
   archiveProduct: {
     weight: 1,
-    run: async (context, random) => archiveProduct(context, { productId: await drawId(context, random, 'product') }),
+    run: async (context, random) =>
+      archiveProduct(context, { productId: await drawId(context, random, 'product') }),
   },
   reactivateProduct: {
     weight: 2,
     run: async (context, random) =>
       reactivateProduct(context, { productId: await drawId(context, random, 'product', 'isArchived = 1') }),
   },
-  createCategory: { weight: 2, run: (context, random) => createCategory(context, { name: drawCategoryName(random) }) },
+  createCategory: {
+    weight: 2,
+    run: (context, random) => createCategory(context, { name: drawCategoryName(random) }),
+  },
   editCategory: {
     weight: 1,
     async run(context, random) {
       const categoryId = await drawId(context, random, 'category');
       const runEdit = random.drawItem([
-        () => updateCategory(context, { categoryId, name: drawCategoryName(random), icon: null, tint: 'blue' }),
+        () =>
+          updateCategory(context, { categoryId, name: drawCategoryName(random), icon: null, tint: 'blue' }),
         () => moveCategory(context, { categoryId, offset: 1 }),
         () => archiveCategory(context, { categoryId }),
       ]);
@@ -93,7 +101,8 @@ export const CATALOG_COMMANDS = {
         () => updateBusiness(context, { defaultVatRateBasisPoints: rateBasisPoints }),
         () => addVatRate(context, { rateBasisPoints }),
         () => removeVatRate(context, { rateBasisPoints }),
-        () => renameDevice(context, { deviceId: context.deviceId, name: `Phone ${random.drawInteger(1, 99)}` }),
+        () =>
+          renameDevice(context, { deviceId: context.deviceId, name: `Phone ${random.drawInteger(1, 99)}` }),
       ]);
       return runEdit();
     },

@@ -13,13 +13,16 @@ import { recordRandomSale } from './recordRandomSale';
 export const COUNTER_COMMANDS = {
   openShift: {
     weight: 1,
-    run: (context, random) => openShift(context, { openingFloat: random.drawInteger(0, 20_000), isDateConfirmed: true }),
+    run: (context, random) =>
+      openShift(context, { openingFloat: random.drawInteger(0, 20_000), isDateConfirmed: true }),
   },
   closeShift: {
     weight: 5,
     async run(context, random) {
       const difference = drawChance(random, 50) ? random.drawInteger(-300, 300) : 0;
-      await closeShift(context, { countedCash: Math.max((await getDrawer(context)).balance + difference, 0) });
+      await closeShift(context, {
+        countedCash: Math.max((await getDrawer(context)).balance + difference, 0),
+      });
     },
   },
   recordCashMovement: {
@@ -36,14 +39,22 @@ export const COUNTER_COMMANDS = {
   voidSale: {
     weight: 4,
     async run(context, random) {
-      const sale = await drawRow(context, random, "select id from document where type = 'sale' order by id desc limit 3");
+      const sale = await drawRow(
+        context,
+        random,
+        "select id from document where type = 'sale' order by id desc limit 3",
+      );
       await voidSale(context, { saleId: sale.id });
     },
   },
   refundSale: {
     weight: 8,
     async run(context, random) {
-      const { saleId, lineNumber, quantity } = await drawRow<{ saleId: string; lineNumber: number; quantity: number }>(
+      const { saleId, lineNumber, quantity } = await drawRow<{
+        saleId: string;
+        lineNumber: number;
+        quantity: number;
+      }>(
         context,
         random,
         'select documentId as saleId, lineNumber, quantity from saleLine where quantity > 0 order by 1, 2',

@@ -17,14 +17,19 @@ export function drawChance(random: SeededRandom, percentage: number): boolean {
   return random.drawInteger(1, 100) <= percentage;
 }
 
-export function drawWeightedName<Name extends string>(random: SeededRandom, items: Record<Name, { weight: number }>): Name {
+export function drawWeightedName<Name extends string>(
+  random: SeededRandom,
+  items: Record<Name, { weight: number }>,
+): Name {
   const names = Object.keys(items) as Name[];
   return random.drawItem(names.flatMap((name) => Array<Name>(items[name].weight).fill(name)));
 }
 
 /** Returns whole units, or sometimes a weight. */
 export function drawQuantity(random: SeededRandom, maximumUnitCount: number): number {
-  return drawChance(random, 75) ? random.drawInteger(1, maximumUnitCount) * 1000 : random.drawInteger(1, maximumUnitCount * 1000);
+  return drawChance(random, 75)
+    ? random.drawInteger(1, maximumUnitCount) * 1000
+    : random.drawInteger(1, maximumUnitCount * 1000);
 }
 
 export function drawExpiryDate(random: SeededRandom): string {
@@ -32,13 +37,22 @@ export function drawExpiryDate(random: SeededRandom): string {
 }
 
 /** Draws a row of query, which must have a stable order. */
-export async function drawRow<Row = { id: string }>(context: ServiceContext, random: SeededRandom, query: string): Promise<Row> {
+export async function drawRow<Row = { id: string }>(
+  context: ServiceContext,
+  random: SeededRandom,
+  query: string,
+): Promise<Row> {
   const { rows } = await sql.raw<Row>(query).execute(context.database);
   if (rows.length === 0) throw new NoCandidateError(query);
   return random.drawItem(rows);
 }
 
-export async function drawId(context: ServiceContext, random: SeededRandom, table: string, filter = 'isArchived = 0'): Promise<string> {
+export async function drawId(
+  context: ServiceContext,
+  random: SeededRandom,
+  table: string,
+  filter = 'isArchived = 0',
+): Promise<string> {
   const { id } = await drawRow(context, random, `select id from ${table} where ${filter} order by id`);
   return id;
 }

@@ -33,7 +33,10 @@ export const PARTY_COMMANDS = {
     weight: 3,
     async run(context, random) {
       const { partyType, partyId } = await drawPartyKey(context, random);
-      const patch = random.drawItem([{ name: drawParty(random).name }, { phone: `555${random.drawInteger(0, 99)}` }]);
+      const patch = random.drawItem([
+        { name: drawParty(random).name },
+        { phone: `555${random.drawInteger(0, 99)}` },
+      ]);
       if (partyType === 'customer') await updateCustomer(context, { customerId: partyId, ...patch });
       else await updateSupplier(context, { supplierId: partyId, ...patch });
     },
@@ -60,7 +63,12 @@ export const PARTY_COMMANDS = {
     weight: 3,
     run: async (context, random) =>
       reversePartyPayment(context, {
-        documentId: await drawId(context, random, 'document', "type in ('customerPayment', 'supplierPayment')"),
+        documentId: await drawId(
+          context,
+          random,
+          'document',
+          "type in ('customerPayment', 'supplierPayment')",
+        ),
       }),
   },
   writeOffCustomerDebt: {
@@ -81,9 +89,13 @@ export const PARTY_COMMANDS = {
         note: 'Typing error',
       }),
   },
-  archiveParty: { weight: 1, run: async (context, random) => archiveParty(context, await drawPartyKey(context, random)) },
+  archiveParty: {
+    weight: 1,
+    run: async (context, random) => archiveParty(context, await drawPartyKey(context, random)),
+  },
   reactivateParty: {
     weight: 1,
-    run: async (context, random) => reactivateParty(context, await drawPartyKey(context, random, 'isArchived = 1')),
+    run: async (context, random) =>
+      reactivateParty(context, await drawPartyKey(context, random, 'isArchived = 1')),
   },
 } satisfies Record<string, RandomCommand>;

@@ -46,7 +46,10 @@ export const STOCK_COMMANDS = {
   recordStockCount: {
     weight: 4,
     async run(context, random) {
-      const line = { productId: await drawId(context, random, 'product'), countedQuantity: random.drawInteger(0, 20) * 1000 };
+      const line = {
+        productId: await drawId(context, random, 'product'),
+        countedQuantity: random.drawInteger(0, 20) * 1000,
+      };
       await recordStockCount(context, { lines: [line] });
     },
   },

@@ -7,7 +7,13 @@ export async function addStaffDevice(context: ServiceContext, name = 'Staff phon
   const deviceId = context.generateId();
   await runInTransaction(context, (transaction) =>
     createEntities(transaction, 'device', [
-      { id: deviceId, name, drawerId: context.generateId(), createdAt: context.clock.getTime(), isArchived: 0 },
+      {
+        id: deviceId,
+        name,
+        drawerId: context.generateId(),
+        createdAt: context.clock.getTime(),
+        isArchived: 0,
+      },
     ]),
   );
   return { ...context, deviceId };

@@ -10,7 +10,16 @@ interface RefundOptions {
 }
 
 /** By default, refunds one unit of the first line of sale in cash. */
-export function refundFirstLine(context: ServiceContext, sale: { documentId: string }, options: RefundOptions = {}) {
+export function refundFirstLine(
+  context: ServiceContext,
+  sale: { documentId: string },
+  options: RefundOptions = {},
+) {
   const { quantity = 1000, method = 'cash', ...fields } = options;
-  return refundSale(context, { saleId: sale.documentId, lines: [{ lineNumber: 1, quantity }], method, ...fields });
+  return refundSale(context, {
+    saleId: sale.documentId,
+    lines: [{ lineNumber: 1, quantity }],
+    method,
+    ...fields,
+  });
 }

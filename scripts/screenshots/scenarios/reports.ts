@@ -27,6 +27,8 @@ export const scenarios: Scenario[] = [
       await captureScreen('periods');
       await app.pressButton(t('reports.periods.custom'));
       await captureScreen('custom-period');
+      await app.pressButton(t('reports.startDate'));
+      await captureScreen('calendar');
       await app.setLocalValue('isStaffModeActive', true);
       await app.openTab('Reports');
       await captureScreen('staff');

@@ -44,21 +44,36 @@ export function createInvitation(context: ServiceContext, crypto: CryptoProvider
     const expiresAt = createdAt + MILLISECONDS_PER_DAY;
     const invitations = await readLocalValue(transaction, ISSUED_INVITATIONS);
     const invitation = { id: transaction.generateId(), code, createdAt, expiresAt, isUsed: false };
-    await writeLocalValue(transaction, ISSUED_INVITATIONS, [...invitations, invitation].slice(-KEPT_INVITATION_COUNT));
-    return { schemaVersion: SCHEMA_VERSION, businessId: business.id, code, businessName: business.name, expiresAt };
+    await writeLocalValue(
+      transaction,
+      ISSUED_INVITATIONS,
+      [...invitations, invitation].slice(-KEPT_INVITATION_COUNT),
+    );
+    return {
+      schemaVersion: SCHEMA_VERSION,
+      businessId: business.id,
+      code,
+      businessName: business.name,
+      expiresAt,
+    };
   });
 }
 
 /** Marks the code in the scanned reply as used, and adds the replying phone as a staff device. */
-export function acceptInvitationReply(context: ServiceContext, { text }: { text: string }): Promise<{ deviceId: string }> {
+export function acceptInvitationReply(
+  context: ServiceContext,
+  { text }: { text: string },
+): Promise<{ deviceId: string }> {
   return runInTransaction(context, async (transaction) => {
     await requireOwnerRole(transaction);
     const { businessId, code, deviceId } = parseInvitationReply(text);
     const invitations = await readLocalValue(transaction, ISSUED_INVITATIONS);
     const invitation = invitations.find((candidate) => candidate.code === code);
     const currentTime = transaction.clock.getTime();
-    if (!invitation || businessId !== (await getBusiness(transaction)).id) throw new DomainError('invitationForeign');
-    if (invitation.isUsed || (await findDevice(transaction, deviceId))) throw new DomainError('invitationUsed');
+    if (!invitation || businessId !== (await getBusiness(transaction)).id)
+      throw new DomainError('invitationForeign');
+    if (invitation.isUsed || (await findDevice(transaction, deviceId)))
+      throw new DomainError('invitationUsed');
     if (currentTime >= invitation.expiresAt) throw new DomainError('invitationExpired');
 
     invitation.isUsed = true;

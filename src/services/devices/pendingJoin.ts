@@ -26,7 +26,10 @@ export function findPendingJoin(context: ServiceContext): Promise<PendingJoin | 
  * Prepares the reply to a scanned invitation. The reply has a new device id: iOS keeps the current one
  * across a reinstall, and its sequence numbers may already be in use.
  */
-export async function replyToInvitation(context: ServiceContext, { text }: { text: string }): Promise<PendingJoin> {
+export async function replyToInvitation(
+  context: ServiceContext,
+  { text }: { text: string },
+): Promise<PendingJoin> {
   if (await findBusiness(context)) throw new DomainError('businessAlreadyExists');
   const { businessName, expiresAt, ...invitation } = parseInvitation(text);
   if (context.clock.getTime() >= expiresAt) throw new DomainError('invitationExpired');

@@ -11,7 +11,10 @@ import { updateEntity } from '../writePath/writeEntities';
 const renameInputSchema = v.object({ deviceId: idSchema, name: nameSchema });
 
 /** The staff role may rename only this phone. */
-export function renameDevice(context: ServiceContext, input: v.InferInput<typeof renameInputSchema>): Promise<void> {
+export function renameDevice(
+  context: ServiceContext,
+  input: v.InferInput<typeof renameInputSchema>,
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const { deviceId, name } = parseInput(renameInputSchema, input);
     if (deviceId !== transaction.deviceId) await requireOwnerRole(transaction);

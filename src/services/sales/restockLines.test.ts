@@ -11,7 +11,13 @@ import { verifyIntegrity } from '../ledger/verifyIntegrity';
 import { StockMovementBuilder } from '../stock/StockMovementBuilder';
 
 const MILK = { name: 'Milk', salePrice: 4250, costPrice: 3300, vatRateBasisPoints: 100, quantity: 10_000 };
-const DETERGENT = { name: 'Detergent', salePrice: 18990, costPrice: 12000, vatRateBasisPoints: 2000, quantity: 6000 };
+const DETERGENT = {
+  name: 'Detergent',
+  salePrice: 18990,
+  costPrice: 12000,
+  vatRateBasisPoints: 2000,
+  quantity: 6000,
+};
 
 async function getStockState(context, product) {
   const stock = await StockMovementBuilder.load(context, [product.id]);

@@ -12,7 +12,11 @@ test.each([
 
   await closeShift(context, { countedCash });
 
-  expect(await getAccountBalances(context)).toEqual({ cash: countedCash, cashOverShort, openingEquity: -10000 });
+  expect(await getAccountBalances(context)).toEqual({
+    cash: countedCash,
+    cashOverShort,
+    openingEquity: -10000,
+  });
 });
 
 test('rejects a second close', async () => {

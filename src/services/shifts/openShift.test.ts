@@ -48,7 +48,9 @@ test.each([
   const context = await createClosedShiftContext();
   context.clock.advanceTime(offsetMs);
 
-  await expect(openShift(context, { openingFloat: 0 })).rejects.toMatchObject({ code: 'dateConfirmationRequired' });
+  await expect(openShift(context, { openingFloat: 0 })).rejects.toMatchObject({
+    code: 'dateConfirmationRequired',
+  });
 });
 
 test('accepts an implausible date once it is confirmed', async () => {

@@ -20,13 +20,21 @@ test.each([
 });
 
 test('rejects a reason of the other direction', async () => {
-  const result = recordCashMovement(await createShiftContext(), { type: 'cashIn', reason: 'expense', amount: 500 });
+  const result = recordCashMovement(await createShiftContext(), {
+    type: 'cashIn',
+    reason: 'expense',
+    amount: 500,
+  });
 
   await expect(result).rejects.toMatchObject({ code: 'inputInvalid', parameters: { field: 'reason' } });
 });
 
 test('rejects a movement without an open shift', async () => {
-  const result = recordCashMovement(await createTestContext(), { type: 'cashIn', reason: 'owner', amount: 500 });
+  const result = recordCashMovement(await createTestContext(), {
+    type: 'cashIn',
+    reason: 'owner',
+    amount: 500,
+  });
 
   await expect(result).rejects.toMatchObject({ code: 'shiftNotOpen' });
 });

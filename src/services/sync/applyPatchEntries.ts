@@ -26,11 +26,15 @@ async function rebuildEntities({ database }: TransactionContext, table: MasterTa
   await upsertMasterRows(database, table, rows);
 }
 
-export async function applyPatchEntries(transaction: TransactionContext, entries: ChangeLogRow[]): Promise<void> {
+export async function applyPatchEntries(
+  transaction: TransactionContext,
+  entries: ChangeLogRow[],
+): Promise<void> {
   await insertRows(transaction.database, 'changeLog', entries);
   for (const table of MASTER_TABLES) {
     const tableEntries = entries.filter((entry) => entry.entityTable === table);
     const entityIds = uniq(tableEntries.flatMap((entry) => entry.entityId ?? []));
-    for (const idChunk of chunk(entityIds, ENTRIES_PER_PAGE)) await rebuildEntities(transaction, table, idChunk);
+    for (const idChunk of chunk(entityIds, ENTRIES_PER_PAGE))
+      await rebuildEntities(transaction, table, idChunk);
   }
 }

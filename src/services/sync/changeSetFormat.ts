@@ -25,7 +25,9 @@ export const manifestSchema = v.object({
   businessId: idSchema,
   senderDeviceId: idSchema,
   /** The sender's latest entry from each device: its version vector. */
-  heads: v.array(v.object({ deviceId: idSchema, sequenceNumber: sequenceNumberSchema, logicalTime: v.number() })),
+  heads: v.array(
+    v.object({ deviceId: idSchema, sequenceNumber: sequenceNumberSchema, logicalTime: v.number() }),
+  ),
   pages: v.array(pageSchema),
 });
 
@@ -55,5 +57,10 @@ export function decodeColumns<Schema extends v.GenericSchema>(
   columns: Columns,
 ): v.InferOutput<Schema>[] {
   const [firstColumn = []] = Object.values(columns);
-  return firstColumn.map((_, index) => parseChangeSetValue(rowSchema, mapValues(columns, (values) => values[index])));
+  return firstColumn.map((_, index) =>
+    parseChangeSetValue(
+      rowSchema,
+      mapValues(columns, (values) => values[index]),
+    ),
+  );
 }

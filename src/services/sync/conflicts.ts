@@ -23,12 +23,20 @@ const conflictSchema = v.object({
 /** Changes that were each valid on their own phone and break a business rule together. Both are kept. */
 export type Conflict = v.InferOutput<typeof conflictSchema>;
 
-const CONFLICTS: LocalValue<Conflict[]> = { key: 'syncConflicts', schema: v.array(conflictSchema), defaultValue: [] };
+const CONFLICTS: LocalValue<Conflict[]> = {
+  key: 'syncConflicts',
+  schema: v.array(conflictSchema),
+  defaultValue: [],
+};
 
 /** Conflicts are stored because a merge can run while the owner's phone is in staff mode. */
 export async function addConflicts(context: ServiceContext, conflicts: readonly Conflict[]): Promise<void> {
   const allConflicts = [...conflicts, ...(await readLocalValue(context, CONFLICTS))];
-  await writeLocalValue(context, CONFLICTS, uniqBy(allConflicts, ({ type, subjectId }) => `${type}:${subjectId}`));
+  await writeLocalValue(
+    context,
+    CONFLICTS,
+    uniqBy(allConflicts, ({ type, subjectId }) => `${type}:${subjectId}`),
+  );
 }
 
 export async function listConflicts(context: ServiceContext): Promise<Conflict[]> {

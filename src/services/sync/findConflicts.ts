@@ -51,7 +51,10 @@ const DUPLICATE_BARCODES = sql`
   where barcode.isArchived = 0 and hidden.id <> scanned.id and hidden.isArchived = 0 and scanned.isArchived = 0`;
 
 /** Returns the conflicts in which an entry beyond previousVector takes part. */
-export async function findConflicts({ database }: ServiceContext, previousVector: VersionVector): Promise<Conflict[]> {
+export async function findConflicts(
+  { database }: ServiceContext,
+  previousVector: VersionVector,
+): Promise<Conflict[]> {
   const { rows } = await sql<Conflict>`
     with entry as materialized (select documentId, entityId, patch from ${buildEntriesAfter(previousVector)}),
     finding (type, subjectId, subjectName) as (

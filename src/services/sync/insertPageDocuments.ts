@@ -12,6 +12,10 @@ export async function insertPageDocuments(
 ): Promise<void> {
   for (const table of DOCUMENT_TABLES) {
     const rows = decodeColumns(DOCUMENT_ROW_SCHEMAS[table], tables[table] ?? {});
-    await insertRows(database, table, rows.filter((row) => documentIds.has('id' in row ? row.id : row.documentId)));
+    await insertRows(
+      database,
+      table,
+      rows.filter((row) => documentIds.has('id' in row ? row.id : row.documentId)),
+    );
   }
 }

@@ -13,7 +13,11 @@ async function replaceCategory(transaction: TransactionContext, duplicateId: str
     .select('id')
     .where('categoryId', '=', duplicateId)
     .execute();
-  await updateEntities(transaction, 'product', products.map(({ id }) => ({ id, patch: { categoryId } })));
+  await updateEntities(
+    transaction,
+    'product',
+    products.map(({ id }) => ({ id, patch: { categoryId } })),
+  );
   await updateEntity(transaction, 'category', duplicateId, { isArchived: 1 });
 }
 

@@ -20,12 +20,22 @@ export const PEER_STATES: LocalValue<Record<string, PeerState>> = {
   defaultValue: {},
 };
 
-export async function updatePeerState(context: ServiceContext, peerDeviceId: string, patch: PeerState): Promise<void> {
+export async function updatePeerState(
+  context: ServiceContext,
+  peerDeviceId: string,
+  patch: PeerState,
+): Promise<void> {
   const peerStates = await readLocalValue(context, PEER_STATES);
-  await writeLocalValue(context, PEER_STATES, { ...peerStates, [peerDeviceId]: { ...peerStates[peerDeviceId], ...patch } });
+  await writeLocalValue(context, PEER_STATES, {
+    ...peerStates,
+    [peerDeviceId]: { ...peerStates[peerDeviceId], ...patch },
+  });
 }
 
 /** Records that peerDeviceId has a copy of this database, so that the first change set is small. */
-export async function recordCopiedVersionVector(context: ServiceContext, peerDeviceId: string): Promise<void> {
+export async function recordCopiedVersionVector(
+  context: ServiceContext,
+  peerDeviceId: string,
+): Promise<void> {
   await updatePeerState(context, peerDeviceId, { versionVector: await getVersionVector(context) });
 }

@@ -42,10 +42,21 @@ function getStateBeforeEvents(sums: StockSums, events: StockEvent[]): StockState
   return { quantity, value, batches: mergeBatches(batches) };
 }
 
-function buildMovements(productId: string, { quantity, value, batches }: StockSums): DraftRow<'stockMovement'>[] {
+function buildMovements(
+  productId: string,
+  { quantity, value, batches }: StockSums,
+): DraftRow<'stockMovement'>[] {
   const parts = [
-    ...batches.map((batch) => ({ expiryDate: batch.expiryDate, quantityDelta: batch.quantity, valueDelta: 0 })),
-    { expiryDate: null, quantityDelta: quantity - sumBy(batches, (batch) => batch.quantity), valueDelta: value },
+    ...batches.map((batch) => ({
+      expiryDate: batch.expiryDate,
+      quantityDelta: batch.quantity,
+      valueDelta: 0,
+    })),
+    {
+      expiryDate: null,
+      quantityDelta: quantity - sumBy(batches, (batch) => batch.quantity),
+      valueDelta: value,
+    },
   ];
   return parts
     .filter((part) => part.quantityDelta !== 0 || part.valueDelta !== 0)
@@ -56,7 +67,10 @@ function buildMovements(productId: string, { quantity, value, batches }: StockSu
  * Other phones cost and date their movements from stock that may be stale. This applies the movements beyond
  * previousVector to the owner device's own stock, and posts the difference from their plain sums.
  */
-export async function reconcileStock(transaction: TransactionContext, previousVector: VersionVector): Promise<void> {
+export async function reconcileStock(
+  transaction: TransactionContext,
+  previousVector: VersionVector,
+): Promise<void> {
   const events = await listStockEvents(transaction, previousVector);
   // A count that found no difference has no movement, and so no event.
   const countedIds = Object.keys(await findLatestCounts(transaction, previousVector));
@@ -75,7 +89,10 @@ export async function reconcileStock(transaction: TransactionContext, previousVe
   function calculateState(productId: string, sums: StockSums): StockState {
     const productEvents = eventsByProductId[productId] ?? [];
     const state = getStateBeforeEvents(sums, productEvents);
-    return replayedStates[productId] ?? applyIncomingEvents(state, productEvents, latestCounts[productId], currentTime);
+    return (
+      replayedStates[productId] ??
+      applyIncomingEvents(state, productEvents, latestCounts[productId], currentTime)
+    );
   }
 
   const stockMovement = (await listStockSums(transaction, productIds)).flatMap(({ productId, ...sums }) => {

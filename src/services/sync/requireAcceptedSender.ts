@@ -21,7 +21,10 @@ async function requireMatchingHistory({ database, deviceId }: ServiceContext, { 
   if (entry?.logicalTime !== head.logicalTime) throw new DomainError('changeLogRolledBack', head);
 }
 
-export async function requireAcceptedSender(context: ServiceContext, manifest: ChangeSetManifest): Promise<void> {
+export async function requireAcceptedSender(
+  context: ServiceContext,
+  manifest: ChangeSetManifest,
+): Promise<void> {
   const { businessId, senderDeviceId } = manifest;
   const business = await getBusiness(context);
   if (businessId !== business.id) throw new DomainError('changeSetForeign', { businessId });

@@ -23,7 +23,8 @@ export async function requireMergeConfirmations(
   function requireConfirmation(code: MergeConfirmationCode, device: Device | undefined) {
     if (!device) return;
     if (previousRole !== 'owner') throw new DomainError('ownerRoleRequired');
-    if (!confirmedCodes.includes(code)) throw new DomainError(code, { deviceId: device.id, deviceName: device.name });
+    if (!confirmedCodes.includes(code))
+      throw new DomainError(code, { deviceId: device.id, deviceName: device.name });
   }
 
   const devices = await listDevices(context);
@@ -32,6 +33,12 @@ export async function requireMergeConfirmations(
   const newOwner = devices.find((device) => device.isOwner && !device.isThisDevice);
   requireConfirmation('mergeChangesOwner', newOwner);
   if (newOwner) return;
-  requireConfirmation('mergeHasRemovedDevice', previousDevices.find((device) => device.isArchived && authorIds.has(device.id)));
-  requireConfirmation('mergeAddsDevice', devices.find((device) => !previousIds.has(device.id)));
+  requireConfirmation(
+    'mergeHasRemovedDevice',
+    previousDevices.find((device) => device.isArchived && authorIds.has(device.id)),
+  );
+  requireConfirmation(
+    'mergeAddsDevice',
+    devices.find((device) => !previousIds.has(device.id)),
+  );
 }

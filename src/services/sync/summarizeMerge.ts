@@ -3,7 +3,16 @@ import { sql } from 'kysely';
 import type { ServiceContext } from '../ServiceContext';
 import { buildEntriesAfter, type VersionVector } from './versionVector';
 
-const CHANGE_KINDS = ['sale', 'refund', 'payment', 'shift', 'delivery', 'product', 'customer', 'other'] as const;
+const CHANGE_KINDS = [
+  'sale',
+  'refund',
+  'payment',
+  'shift',
+  'delivery',
+  'product',
+  'customer',
+  'other',
+] as const;
 
 export interface ChangeCount {
   kind: (typeof CHANGE_KINDS)[number];
@@ -12,7 +21,10 @@ export interface ChangeCount {
 }
 
 /** Counts the entries beyond previousVector by kind, in display order. */
-export async function summarizeMerge({ database }: ServiceContext, previousVector: VersionVector): Promise<ChangeCount[]> {
+export async function summarizeMerge(
+  { database }: ServiceContext,
+  previousVector: VersionVector,
+): Promise<ChangeCount[]> {
   const { rows } = await sql<ChangeCount>`
     select case
       when type = 'sale' then 'sale'

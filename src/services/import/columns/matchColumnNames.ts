@@ -23,14 +23,12 @@ interface Alias {
 const getAliasIndex = memoize((entity: ImportEntity) => {
   const aliasLists = Object.entries(COLUMN_ALIASES[entity]) as [ImportField, string][];
   const aliases = aliasLists.flatMap(([field, aliasList]) =>
-    aliasList
-      .split(',')
-      .map((text, rank): Alias => ({
-        field,
-        label: normalizeLabel(text),
-        isPrefix: text.endsWith('*'),
-        rank,
-      })),
+    aliasList.split(',').map((text, rank): Alias => ({
+      field,
+      label: normalizeLabel(text),
+      isPrefix: text.endsWith('*'),
+      rank,
+    })),
   );
   return {
     exactAliases: new Map(aliases.filter((alias) => !alias.isPrefix).map((alias) => [alias.label, alias])),
