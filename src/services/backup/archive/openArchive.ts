@@ -4,7 +4,11 @@ import { DomainError } from '@/domain/errors/DomainError';
 import type { PickedFile } from '@/platform/DocumentPicker';
 import type { ReadableFile } from '@/platform/FileSystem';
 
-import { BYTES_PER_MEGABYTE, MAXIMUM_ARCHIVE_MEGABYTES, MAXIMUM_ENTRY_BYTE_COUNT } from './archiveLimits';
+import {
+  MAXIMUM_ARCHIVE_BYTE_COUNT,
+  MAXIMUM_ARCHIVE_MEGABYTES,
+  MAXIMUM_ENTRY_BYTE_COUNT,
+} from './archiveLimits';
 import { createRejectionHandler } from './createRejectionHandler';
 import { inflateEntry } from './inflateEntry';
 import { MANIFEST_FILE_NAME, parseManifest, type Manifest, type TableFile } from './manifest';
@@ -30,7 +34,7 @@ export async function openArchive(
   { fileSystem, crypto }: BackupDependencies,
   pickedFile: PickedFile,
 ): Promise<Archive> {
-  if (pickedFile.byteCount > MAXIMUM_ARCHIVE_MEGABYTES * BYTES_PER_MEGABYTE) {
+  if (pickedFile.byteCount > MAXIMUM_ARCHIVE_BYTE_COUNT) {
     throw new DomainError('backupTooLarge', { limitMegabytes: MAXIMUM_ARCHIVE_MEGABYTES });
   }
   const file = await fileSystem.openFile(pickedFile.uri);
