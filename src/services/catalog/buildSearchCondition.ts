@@ -13,7 +13,6 @@ const DENSE_MATCH_COUNT = 500;
 
 async function buildBarcodeCondition(database: Database, query: string): Promise<RawBuilder<SqlBool> | null> {
   const code = normalizeDigits(query.trim());
-  if (!/\d/.test(code)) return null;
   const matchesCode = PARTIAL_BARCODE_PATTERN.test(code)
     ? sql`(instr(lookupKey, ${code}) or lookupKey = ${getBarcodeKey(code)}) and barcode.isArchived = 0`
     : sql`lookupKey = ${getBarcodeKey(code)} and barcode.isArchived = 0`;

@@ -120,3 +120,10 @@ test('lists only favorites for isFavorite', async () => {
 
   expect(await listNames(context, { isFavorite: true })).toEqual(['Bread']);
 });
+
+test('finds a barcode that has no digits', async () => {
+  const context = await createTestContext();
+  await createProducts(context, [{ name: 'Cola', salePrice: 95, barcodes: [{ code: 'CARTON' }] }]);
+
+  expect((await listProducts(context, { query: 'CARTON' })).rows).toMatchObject([{ name: 'Cola' }]);
+});
