@@ -6,19 +6,11 @@ import { memoize } from 'es-toolkit/function';
 
 import type { SqliteConnection, SqliteDriver } from '@/platform/SqliteDriver';
 
-export interface ConnectionOptions {
-  /** Speeds up the generation of sample data. The app's adapter prepares each statement anew. */
-  cachesStatements?: boolean;
-}
-
 /** Opens real SQLite under Node. Like iOS, it binds every number as a double; it rejects booleans. */
-export function openNodeSqliteConnection(
-  filePath: string,
-  options: ConnectionOptions = {},
-): SqliteConnection {
+export function openNodeSqliteConnection(filePath: string): SqliteConnection {
   const database = new BetterSqlite(filePath);
-  const prepareStatement = (statementText: string) => database.prepare(statementText);
-  const getStatement = options.cachesStatements ? memoize(prepareStatement) : prepareStatement;
+  // Like the app's adapter, it reuses prepared statements.
+  const getStatement = memoize((statementText: string) => database.prepare(statementText));
   return {
     async query(statementText, parameters) {
       const statement = getStatement(statementText);
@@ -31,10 +23,10 @@ export function openNodeSqliteConnection(
   };
 }
 
-export function createNodeSqliteDriver(databaseDirectory: string, options?: ConnectionOptions): SqliteDriver {
+export function createNodeSqliteDriver(databaseDirectory: string): SqliteDriver {
   const getFilePath = (fileName: string) => path.join(databaseDirectory, fileName);
   return {
-    open: async (fileName) => openNodeSqliteConnection(getFilePath(fileName), options),
+    open: async (fileName) => openNodeSqliteConnection(getFilePath(fileName)),
     getFilePath,
     listFileNames: () => readdir(databaseDirectory),
     renameFile: (fileName, newFileName) => rename(getFilePath(fileName), getFilePath(newFileName)),

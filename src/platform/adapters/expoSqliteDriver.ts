@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteConnection, SqliteDriver } from '../SqliteDriver';
+import { createCachingQuery } from './createCachingQuery';
 
 /** In Expo Go on Android, expo-file-system has no access to expo-sqlite's default directory. */
 function getDatabaseDirectory(): Directory {
@@ -16,7 +17,7 @@ export async function openExpoConnection(fileName: string, directory: string): P
   // By default, expo-sqlite shares one connection per file, and with it any open transaction.
   const database = await openDatabaseAsync(fileName, { useNewConnection: true }, directory);
   return {
-    query: (statement, parameters) => database.getAllAsync(statement, parameters as SQLiteBindValue[]),
+    query: createCachingQuery(database),
     isInTransaction: () => database.isInTransactionAsync(),
     close: () => database.closeAsync(),
   };
