@@ -39,6 +39,23 @@ export const DERIVED_TABLE_DEFINITIONS: DerivedTableDefinition[] = [
     sums: { balance: 'sum(amount)' },
   },
   {
+    table: 'partyHistory',
+    joins: 'join partyTransaction on documentId = document.id',
+    keys: {
+      partyId: 'partyId',
+      occurredAt: 'occurredAt',
+      documentId: 'documentId',
+      type: 'type',
+      shiftId: 'shiftId',
+      businessDate: 'businessDate',
+      note: 'note',
+      method: 'method',
+      lineCount: `(select count(*) from saleLine where saleLine.documentId = document.id)
+        + (select count(*) from deliveryLine where deliveryLine.documentId = document.id)`,
+    },
+    sums: { amount: 'sum(amount)' },
+  },
+  {
     table: 'drawerBalance',
     joins: `join ledgerEntry on ledgerEntry.documentId = document.id
             join shiftOpen on shiftOpen.documentId = document.shiftId`,
@@ -59,6 +76,13 @@ export const DERIVED_TABLE_DEFINITIONS: DerivedTableDefinition[] = [
     filter: "type in ('shiftOpen', 'shiftClose')",
     keys: { shiftId: 'shiftId' },
     sums: { closeCount: "sum(type = 'shiftClose')" },
+  },
+  {
+    table: 'shiftDay',
+    joins: '',
+    filter: 'shiftId is not null',
+    keys: { shiftId: 'shiftId', businessDate: 'businessDate' },
+    sums: { saleCount: "sum(type = 'sale') - sum(type = 'void')" },
   },
   {
     table: 'shiftTotal',

@@ -1,4 +1,9 @@
+import { sql } from 'kysely';
+
 export const PAGE_SIZE = 40;
+
+/** A literal, because SQLite compiles a statement again each time that its limit is bound. */
+export const PAGE_LIMIT = sql.lit(PAGE_SIZE);
 
 export interface Page<Row, Cursor> {
   rows: Row[];

@@ -103,7 +103,8 @@ create table document (
   note text not null
 ) strict, without rowid;
 create index documentByDate on document (businessDate, occurredAt);
-create index documentByShift on document (shiftId, type);
+create index documentByShift on document (shiftId, type)
+  where type = 'shiftClose' or type in ('cashIn', 'cashOut');
 
 create table sale (
   documentId text primary key references document,
@@ -171,10 +172,8 @@ create table partyTransaction (
   partyId text not null,
   amount integer not null,
   method text,
-  reversedDocumentId text,
-  occurredAt integer not null
+  reversedDocumentId text
 ) strict, without rowid;
-create index partyTransactionByParty on partyTransaction (partyId, occurredAt);
 create index partyTransactionByReversedDocument on partyTransaction (reversedDocumentId)
   where reversedDocumentId is not null;
 
@@ -268,6 +267,20 @@ create table partyBalance (
 ) strict, without rowid;
 create index partyBalanceByAmount on partyBalance (partyType, balance);
 
+create table partyHistory (
+  partyId text not null,
+  occurredAt integer not null,
+  documentId text not null,
+  type text not null,
+  shiftId text,
+  businessDate text not null,
+  note text not null,
+  method text,
+  lineCount integer not null,
+  amount integer not null,
+  primary key (partyId, occurredAt, documentId)
+) strict, without rowid;
+
 create table drawerBalance (
   drawerId text primary key,
   balance integer not null
@@ -283,6 +296,13 @@ create table shiftStatus (
   closeCount integer not null
 ) strict, without rowid;
 create index shiftStatusByCloseCount on shiftStatus (closeCount);
+
+create table shiftDay (
+  shiftId text not null,
+  businessDate text not null,
+  saleCount integer not null,
+  primary key (shiftId, businessDate)
+) strict, without rowid;
 
 create table shiftTotal (
   shiftId text not null,
@@ -326,7 +346,7 @@ create table vatDayTotal (
   vatRateBasisPoints integer not null,
   netAmount integer not null,
   vatAmount integer not null,
-  primary key (businessDate, direction, vatRateBasisPoints)
+  primary key (direction, businessDate, vatRateBasisPoints)
 ) strict, without rowid;
 
 create table productMonthTotal (

@@ -11,9 +11,25 @@ export interface DerivedRows {
   /** A consumed batch remains with quantity 0. Both indexes require the literal filter `quantity > 0`. */
   expiryBatch: { productId: string; expiryDate: CalendarDate; quantity: Quantity };
   partyBalance: { partyId: string; partyType: 'customer' | 'supplier'; balance: Money };
+  /** One row per party transaction, with its header. Rows are stored by party, so a page is one sequential read. */
+  partyHistory: {
+    partyId: string;
+    occurredAt: number;
+    documentId: string;
+    type: DocumentType;
+    shiftId: string | null;
+    businessDate: CalendarDate;
+    note: string;
+    method: PaymentMethod | null;
+    /** The document's sale or delivery lines. */
+    lineCount: number;
+    amount: Money;
+  };
   drawerBalance: { drawerId: string; balance: Money };
   deviceSaleCount: { deviceId: string; saleCount: number };
   shiftStatus: { shiftId: string; closeCount: number };
+  /** One row per date on which a shift has a document. saleCount is sales less voids. */
+  shiftDay: { shiftId: string; businessDate: CalendarDate; saleCount: number };
   /** amount is debits − credits. */
   shiftTotal: {
     shiftId: string;

@@ -91,8 +91,6 @@ export const DOCUMENT_ROW_SCHEMAS = {
     amount: integerColumn,
     method: v.nullable(paymentMethodColumn),
     reversedDocumentId: nullableTextColumn,
-    /** Copied from the header for the history index. */
-    occurredAt: integerColumn,
   }),
   /** A delivery, or with negative amounts and quantities a return to the supplier. */
   delivery: v.object({

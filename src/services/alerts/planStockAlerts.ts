@@ -90,15 +90,15 @@ async function planLowStockAlert(
   t: Translate,
   date: CalendarDate,
 ): Promise<ScheduledNotification[]> {
-  const low = await groupProductsByStockLevel(context, 'low');
-  const out = await groupProductsByStockLevel(context, 'out');
-  if (low.productCount + out.productCount === 0) return [];
+  const lowStock = await groupProductsByStockLevel(context, 'low');
+  const outOfStock = await groupProductsByStockLevel(context, 'out');
+  if (lowStock.productCount + outOfStock.productCount === 0) return [];
   return [
     {
       deliverAt: getDeliveryTime(context.clock, date),
       title: t('alerts.lowStockTitle'),
-      body: formatBody(t, { low, out }),
-      stockFilter: low.productCount > 0 ? 'low' : 'out',
+      body: formatBody(t, { low: lowStock, out: outOfStock }),
+      stockFilter: lowStock.productCount > 0 ? 'low' : 'out',
     },
   ];
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Money } from '@/domain/money';
 
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { getRole } from '../session/role';
 
@@ -35,6 +35,6 @@ export async function listPriceHistory(
     )
     select * from entry
     where price <> coalesce(previousPrice, 0) and entryNumber < ${cursor ?? Number.MAX_SAFE_INTEGER}
-    order by entryNumber desc limit ${PAGE_SIZE}`.execute(context.database);
+    order by entryNumber desc limit ${PAGE_LIMIT}`.execute(context.database);
   return createPage(rows, (entry) => entry.entryNumber);
 }

@@ -3,13 +3,12 @@ import { sql, type SqlBool } from 'kysely';
 import type { StockFilter } from '@/domain/stockStatus';
 
 import { getCurrentDate } from '../getCurrentDate';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
-import { buildSearchCondition } from './buildSearchCondition';
+import { fetchProductPage, followsCursor, type ProductCursor } from './fetchProductPage';
+import { planProductSearch } from './planProductSearch';
 import { selectProductSummaries, type ProductSummary } from './productSummary';
 import { buildStockFilterConditions, IS_ACTIVE_BY_PRIMARY_KEY } from '../stock/buildStockFilterConditions';
-
-type ProductCursor = Pick<ProductSummary, 'searchText' | 'id'>;
 
 interface ListProductsInput {
   /** Words of the name or SKU in any order, or a whole or partial barcode. */
@@ -20,39 +19,41 @@ interface ListProductsInput {
   cursor?: ProductCursor | null;
 }
 
+/** SQLite drops this join unless a stock filter uses it. */
+const JOIN_STOCK_LEVEL = sql`left join stockLevel on stockLevel.productId = product.id`;
+
+function buildListCondition(
+  { clock }: ServiceContext,
+  { categoryId, isFavorite, filter = 'all', cursor }: ListProductsInput,
+) {
+  const conditions =
+    filter === 'all'
+      ? [sql`product.isArchived = 0`]
+      : [IS_ACTIVE_BY_PRIMARY_KEY, buildStockFilterConditions(getCurrentDate(clock))[filter]];
+  if (categoryId) conditions.push(sql`product.categoryId = ${categoryId}`);
+  if (isFavorite) conditions.push(sql`product.isFavorite = 1`);
+  if (cursor) conditions.push(followsCursor(cursor));
+  return sql.join(conditions, sql` and `);
+}
+
 /** Returns a page of active products in name order. */
 export async function listProducts(
-  { database, clock }: ServiceContext,
-  { query, categoryId, isFavorite, filter = 'all', cursor }: ListProductsInput,
+  context: ServiceContext,
+  input: ListProductsInput,
 ): Promise<Page<ProductSummary, ProductCursor>> {
-  // Selecting only ids lets a search read a covering index. SQLite drops the join unless filter uses it.
-  let productIds = database
-    .selectFrom('product')
-    .leftJoin('stockLevel', 'stockLevel.productId', 'product.id')
-    .select('product.id');
-  productIds =
-    filter === 'all'
-      ? productIds.where(sql<SqlBool>`product.isArchived = 0`)
-      : productIds
-          .where(IS_ACTIVE_BY_PRIMARY_KEY)
-          .where(buildStockFilterConditions(getCurrentDate(clock))[filter]);
-  if (query) productIds = productIds.where(await buildSearchCondition(database, query));
-  if (categoryId) productIds = productIds.where('product.categoryId', '=', categoryId);
-  if (isFavorite) productIds = productIds.where('product.isFavorite', '=', 1);
-  if (cursor) {
-    productIds = productIds.where(
-      sql<SqlBool>`(product.searchText, product.id) > (${cursor.searchText}, ${cursor.id})`,
-    );
-  }
-
-  const rows = await selectProductSummaries(database)
-    .where(
-      'product.id',
-      'in',
-      productIds.orderBy('product.searchText').orderBy('product.id').limit(PAGE_SIZE),
+  const isListed = buildListCondition(context, input);
+  const search = await planProductSearch(context.database, input.query ?? '');
+  // The first branch reads only a covering index. An `or` in place of the union would double its time.
+  const isCandidate = sql<SqlBool>`product.id in (
+    select id from (
+      select product.id from product ${JOIN_STOCK_LEVEL}
+      where ${isListed} and ${search.condition}
+      order by product.searchText, product.id limit ${PAGE_LIMIT}
     )
-    .orderBy('product.searchText')
-    .orderBy('product.id')
-    .execute();
-  return createPage(rows, ({ searchText, id }) => ({ searchText, id }));
+    union all
+    select product.id from json_each(${JSON.stringify(search.productIds)}) as barcodeMatch
+    cross join product on product.id = barcodeMatch.value ${JOIN_STOCK_LEVEL}
+    where ${isListed}
+  )`;
+  return fetchProductPage(selectProductSummaries(context.database).where(isCandidate), input.cursor);
 }

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import { priceDeliveryLine } from '@/domain/deliveryPricing';
 
-import { createPage, PAGE_SIZE } from '../paging';
+import { createPage, PAGE_LIMIT } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { getDeliveryDraft, type DeliveryDraftInput } from './deliveryDraft';
 import { selectProductSummaries } from '../catalog/productSummary';
@@ -31,7 +31,7 @@ export async function listDeliveryDraftLines(
     .where('draftId', '=', draftId)
     .where('sequenceNumber', '<', cursor ?? Number.MAX_SAFE_INTEGER)
     .orderBy('sequenceNumber', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   const rows = await selectProductSummaries(context.database)
     .innerJoin(linePage.as('line'), 'line.productId', 'product.id')
     .select(['product.costPrice', 'line.id as lineId', 'line.quantity as lineQuantity', 'sequenceNumber'])

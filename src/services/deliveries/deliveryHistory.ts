@@ -3,7 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Database } from '@/database/Database';
 
 import { selectProductSummaries } from '../catalog/productSummary';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import type { DeliveryDocumentType } from './deliveryDocument';
 import { requireOwnerRole } from '../session/role';
@@ -37,7 +37,7 @@ export async function listDeliveries(
   let deliveries = selectDeliveries(context.database);
   if (supplierId) deliveries = deliveries.where('delivery.supplierId', '=', supplierId);
   if (cursor) deliveries = deliveries.where('delivery.documentId', '<', cursor);
-  const rows = await deliveries.orderBy('delivery.documentId', 'desc').limit(PAGE_SIZE).execute();
+  const rows = await deliveries.orderBy('delivery.documentId', 'desc').limit(PAGE_LIMIT).execute();
   return createPage(rows, (delivery) => delivery.documentId);
 }
 

@@ -8,11 +8,11 @@ const START_CURSOR = { partyId: '', occurredAt: 0, id: '', balance: 0 };
 
 /** Lists each customer's transactions in time order, with the balance after each. */
 async function listTransactionPage({ database }: ServiceContext, lastRow = START_CURSOR) {
-  const sortKey = sql`partyId, partyTransaction.occurredAt, partyTransaction.documentId`;
+  const sortKey = sql`partyId, partyHistory.occurredAt, partyHistory.documentId`;
   const rows = await database
-    .selectFrom('partyTransaction')
+    .selectFrom('partyHistory')
     .crossJoin('customer')
-    .innerJoin('document', 'document.id', 'partyTransaction.documentId')
+    .innerJoin('document', 'document.id', 'partyHistory.documentId')
     .leftJoin('sale', 'sale.documentId', 'document.id')
     .selectAll('document')
     .select(['partyId', 'amount', 'method', 'receiptNumber', 'customer.name', 'customer.phone'])

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { PAYMENT_METHODS } from '@/domain/payment';
@@ -18,13 +19,12 @@ async function getShiftRow(context: ServiceContext, shiftId: string) {
   const documents = await context.database
     .selectFrom('document')
     .select(['type', 'occurredAt', 'utcOffsetMinutes'])
-    .where('shiftId', '=', shiftId)
-    .where('type', 'in', ['shiftOpen', 'shiftClose'])
+    .where('id', 'in', compact([shiftId, summary.closingId]))
     .execute();
   return {
     ...summary,
     opening: documents.find(({ type }) => type === 'shiftOpen'),
-    closing: documents.find(({ occurredAt }) => occurredAt === summary.closedAt),
+    closing: documents.find(({ type }) => type === 'shiftClose'),
     cashReceived: sumBy(summary.cashTotals, ({ amount }) => Math.max(amount, 0)),
     cashPaid: sumBy(summary.cashTotals, ({ amount }) => Math.max(-amount, 0)),
   };

@@ -26,9 +26,10 @@ const DOCUMENT_CASH = sql`
 /** The counted cash of the current shift or, while that shift is open, its float plus the cash moved. */
 const EXPECTED_BALANCE = sql`coalesce(
   (select countedCash from document cross join shiftClose on documentId = document.id
-    where shiftId = holder.shiftId and type = 'shiftClose' order by document.id desc limit 1),
-  (select openingFloat from shiftOpen where documentId = holder.shiftId)
-    + (select sum(${DOCUMENT_CASH}) from document where shiftId = holder.shiftId),
+    where shiftId = activeDrawer.shiftId and type = 'shiftClose' order by document.id desc limit 1),
+  (select openingFloat from shiftOpen where documentId = activeDrawer.shiftId)
+    + (select sum(${DOCUMENT_CASH}) from shiftDay cross join document using (shiftId, businessDate)
+        where shiftId = activeDrawer.shiftId),
   0
 )`;
 
@@ -41,13 +42,13 @@ export async function listDrawerBalances({
   database,
 }: Pick<ServiceContext, 'database'>): Promise<DrawerBalance[]> {
   const { rows } = await sql<DrawerBalance>`
-    with holder as materialized (
+    with activeDrawer as materialized (
       select drawerId, ${CURRENT_SHIFT_ID} as shiftId from device where isArchived = 0 group by drawerId
     )
     select drawer.drawerId, coalesce(balance, 0) as ledgerBalance, ${EXPECTED_BALANCE} as expectedBalance,
-      holder.drawerId is null or ${ASSIGNMENT_COUNT} > 1 as isReassigned
+      activeDrawer.drawerId is null or ${ASSIGNMENT_COUNT} > 1 as isReassigned
     from (select drawerId from device union select drawerId from drawerBalance) as drawer
-    left join holder using (drawerId)
+    left join activeDrawer using (drawerId)
     left join drawerBalance using (drawerId)`.execute(database);
   return rows;
 }

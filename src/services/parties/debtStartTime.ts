@@ -17,8 +17,9 @@ export const DEBT_START_TIME = sql<number | null>`case when party.balance > 0 th
   from (
     select occurredAt,
       sum(${NET_CHARGE_AMOUNT}) over (order by occurredAt desc rows unbounded preceding) as chargeTotal
-    from partyTransaction as charge
-    where partyId = party.id and amount > 0 and reversedDocumentId is null
+    from partyHistory as charge
+    where partyId = party.id and amount > 0
+      and type not in ('customerPaymentReversal', 'supplierPaymentReversal')
   )
   where chargeTotal >= party.balance
   limit 1

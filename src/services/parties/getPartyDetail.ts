@@ -13,15 +13,12 @@ export type PartyDetail = Party & {
 export async function getPartyDetail(context: ServiceContext, partyKey: PartyKey): Promise<PartyDetail> {
   const party = await getParty(context, partyKey);
   const lastPayment = await context.database
-    .selectFrom('partyTransaction')
-    .innerJoin('document', 'document.id', 'partyTransaction.documentId')
+    .selectFrom('partyHistory as entry')
     .select('businessDate')
     .where('partyId', '=', party.id)
-    // Skips sales without reading their headers.
-    .where('method', 'is not', null)
     .where('type', '=', `${party.partyType}Payment`)
     .where(IS_REVERSED, '=', 0)
-    .orderBy('partyTransaction.occurredAt', 'desc')
+    .orderBy('occurredAt', 'desc')
     .limit(1)
     .executeTakeFirst();
   return { ...party, lastPaymentDate: lastPayment?.businessDate ?? null };

@@ -4,15 +4,10 @@ import type { Database } from '@/database/Database';
 import type { Money } from '@/domain/money';
 import type { PartyKey } from '@/domain/party';
 
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { getParty } from './getParty';
 import { IS_REVERSED } from './reversePartyPayment';
-
-/** A document has sale lines, delivery lines or neither. */
-const LINE_COUNT = sql<number>`
-  (select count(*) from saleLine where saleLine.documentId = document.id)
-  + (select count(*) from deliveryLine where deliveryLine.documentId = document.id)`;
 
 interface HistoryCursor {
   occurredAt: number;
@@ -23,23 +18,22 @@ interface HistoryCursor {
 
 function selectTransactions(database: Database, partyId: string) {
   return database
-    .selectFrom('partyTransaction')
-    .innerJoin('document', 'document.id', 'partyTransaction.documentId')
+    .selectFrom('partyHistory as entry')
     .select([
-      'partyTransaction.documentId',
-      'partyTransaction.occurredAt',
-      'partyTransaction.amount',
-      'partyTransaction.method',
-      'document.type',
-      'document.shiftId',
-      'document.businessDate',
-      'document.note',
-      LINE_COUNT.as('lineCount'),
+      'documentId',
+      'occurredAt',
+      'amount',
+      'method',
+      'type',
+      'shiftId',
+      'businessDate',
+      'note',
+      'lineCount',
       IS_REVERSED.as('isReversed'),
     ])
     .where('partyId', '=', partyId)
-    .orderBy('partyTransaction.occurredAt', 'desc')
-    .orderBy('partyTransaction.documentId', 'desc');
+    .orderBy('occurredAt', 'desc')
+    .orderBy('documentId', 'desc');
 }
 
 export type PartyHistoryEntry = InferResult<ReturnType<typeof selectTransactions>>[number] & {
@@ -53,11 +47,10 @@ export async function listPartyHistory(
   { cursor, ...partyKey }: PartyKey & { cursor?: HistoryCursor | null },
 ): Promise<Page<PartyHistoryEntry, HistoryCursor>> {
   const party = await getParty(context, partyKey);
-  let transactions = selectTransactions(context.database, party.id).limit(PAGE_SIZE);
+  let transactions = selectTransactions(context.database, party.id).limit(PAGE_LIMIT);
   if (cursor) {
     transactions = transactions.where(
-      sql<SqlBool>`(partyTransaction.occurredAt, partyTransaction.documentId)
-        < (${cursor.occurredAt}, ${cursor.documentId})`,
+      sql<SqlBool>`(occurredAt, documentId) < (${cursor.occurredAt}, ${cursor.documentId})`,
     );
   }
 

@@ -16,9 +16,9 @@ import { runInTransaction } from '../writePath/runInTransaction';
 
 export const reversalInputSchema = v.object({ documentId: idSchema, note: v.optional(noteSchema, '') });
 
-/** Whether a later document reverses the current row of `partyTransaction`. */
+/** Whether a later document reverses the row `entry`. */
 export const IS_REVERSED = sql<Flag>`exists (
-  select 1 from partyTransaction as reversal where reversal.reversedDocumentId = partyTransaction.documentId
+  select 1 from partyTransaction as reversal where reversal.reversedDocumentId = entry.documentId
 )`;
 
 /**
@@ -32,8 +32,8 @@ export function reversePartyPayment(
   return runInTransaction(context, async (transaction) => {
     const { documentId, note } = parseInput(reversalInputSchema, input);
     const { type, shiftId, partyType, partyId, amount, method, isReversed } = await transaction.database
-      .selectFrom('partyTransaction')
-      .innerJoin('document', 'document.id', 'partyTransaction.documentId')
+      .selectFrom('partyTransaction as entry')
+      .innerJoin('document', 'document.id', 'entry.documentId')
       .select(['type', 'shiftId', 'partyType', 'partyId', 'amount', 'method', IS_REVERSED.as('isReversed')])
       .where('documentId', '=', documentId)
       .executeTakeFirstOrThrow();

@@ -25,10 +25,11 @@ function listLines({ database }: ServiceContext, documentId: string) {
 async function findBalanceAfter({ database }: ServiceContext, documentId: string): Promise<Money | null> {
   const { rows } = await sql<{ balance: Money }>`
     select balance - (
-      select coalesce(sum(amount), 0) from partyTransaction
-      where partyId = entry.partyId and (occurredAt, documentId) > (entry.occurredAt, entry.documentId)
+      select coalesce(sum(amount), 0) from partyHistory
+      where partyId = entry.partyId and (occurredAt, documentId) > (document.occurredAt, document.id)
     ) as balance
     from partyTransaction as entry join partyBalance using (partyId, partyType)
+      join document on document.id = entry.documentId
     where entry.documentId = ${documentId}`.execute(database);
   return rows[0]?.balance ?? null;
 }

@@ -6,7 +6,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { Money } from '@/domain/money';
 import type { PaymentMethod } from '@/domain/payment';
 
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { selectSaleDocuments } from './saleDocuments';
 import { searchSaleIds, type SaleSortKey } from './searchSaleIds';
@@ -55,7 +55,7 @@ function selectLatestIds(database: Database, { businessDate, cursor }: ListSales
     .orderBy('businessDate', 'desc')
     .orderBy('occurredAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
 }
 
 /** A single letter is treated as no query: it matches most of a catalog, which is the slowest search. */
@@ -82,7 +82,7 @@ export async function listSales(
     .$if(!query, (sales) => sales.orderBy('businessDate', 'desc'))
     .orderBy('occurredAt', 'desc')
     .orderBy('document.id', 'desc')
-    .limit(PAGE_SIZE)
+    .limit(PAGE_LIMIT)
     .execute();
   return createPage(rows, ({ businessDate, occurredAt, id }) => ({ businessDate, occurredAt, id }));
 }

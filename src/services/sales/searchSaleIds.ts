@@ -4,8 +4,8 @@ import type { Database } from '@/database/Database';
 import { bindList, containsSearchTerms } from '@/database/sqlFragments';
 import { normalizeDigits } from '@/domain/decimalText';
 
-import { buildSearchCondition } from '../catalog/buildSearchCondition';
-import { PAGE_SIZE } from '../paging';
+import { planProductSearch } from '../catalog/planProductSearch';
+import { PAGE_LIMIT } from '../paging';
 import { getDeviceCode } from './getNextReceiptNumber';
 
 export interface SaleSortKey {
@@ -36,7 +36,7 @@ function selectCustomerSales(query: string, cursor: SaleSortKey) {
       cross join document on document.id = sale.documentId
     where ${containsSearchTerms('customer.searchText', query)}
       and type = 'sale' and (occurredAt, document.id) < (${cursor.occurredAt}, ${cursor.id})
-    order by occurredAt desc, document.id desc limit ${PAGE_SIZE}`;
+    order by occurredAt desc, document.id desc limit ${PAGE_LIMIT}`;
 }
 
 /** With this order and limit, SQLite leaves each product's index range at the first row that is too old. */
@@ -45,7 +45,7 @@ function selectTrackedProductSales(productIds: RawBuilder<unknown>, cursor: Sale
     select distinct documentId as id, occurredAt from stockMovement
     where productId in (${productIds})
       and reason = 'sale' and (occurredAt, documentId) < (${cursor.occurredAt}, ${cursor.id})
-    order by occurredAt desc, documentId desc limit ${PAGE_SIZE}`;
+    order by occurredAt desc, documentId desc limit ${PAGE_LIMIT}`;
 }
 
 /** An untracked product has no stock movements, so this scans the sales of the months in which it sold. */
@@ -66,7 +66,7 @@ function selectUntrackedProductSales(productIds: RawBuilder<unknown>, cursor: Sa
       and exists (
         select 1 from saleLine where documentId = document.id and quantity > 0 and productId in untrackedProduct
       )
-    order by businessDate desc, occurredAt desc, id desc limit ${PAGE_SIZE}`;
+    order by businessDate desc, occurredAt desc, id desc limit ${PAGE_LIMIT}`;
 }
 
 /**
@@ -81,7 +81,9 @@ export async function searchSaleIds(
   const receiptSaleIds = await findSaleIdsByReceiptNumber(database, query);
   if (receiptSaleIds.length > 0) return receiptSaleIds;
 
-  const productIds = sql`select id from product where ${await buildSearchCondition(database, query)}`;
+  const search = await planProductSearch(database, query);
+  const productIds = sql`select id from product
+    where (${search.condition} or id in ${bindList(search.productIds)})`;
   const { rows } = await sql<{ id: string }>`
     select id from (${selectCustomerSales(query, cursor)})
     union select id from (${selectTrackedProductSales(productIds, cursor)})

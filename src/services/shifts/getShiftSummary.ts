@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import type { DerivedRows } from '@/database/schema/DerivedRows';
 import { DOCUMENT_TYPES, type DocumentType } from '@/domain/documentType';
@@ -46,24 +46,26 @@ function summarizeSales(totals: ShiftTotal[]) {
 }
 
 function listCashMovements({ database }: ServiceContext, shiftId: string) {
-  return database
-    .selectFrom('document')
-    .innerJoin('cashMovement', 'cashMovement.documentId', 'document.id')
-    .select(['id', 'type', 'occurredAt', 'note', 'reason', 'amount'])
-    .where('shiftId', '=', shiftId)
-    .where('type', 'in', ['cashIn', 'cashOut'])
-    .orderBy('occurredAt')
-    .orderBy('id')
-    .execute();
+  return (
+    database
+      .selectFrom('document')
+      .innerJoin('cashMovement', 'cashMovement.documentId', 'document.id')
+      .select(['id', 'type', 'occurredAt', 'note', 'reason', 'amount'])
+      .where('shiftId', '=', shiftId)
+      // The partial index documentByShift requires this literal term.
+      .where(sql<SqlBool>`type in ('cashIn', 'cashOut')`)
+      .orderBy('occurredAt')
+      .orderBy('id')
+      .execute()
+  );
 }
 
-/** A void is always in the shift of its sale, so the difference counts the non-voided sales. */
+/** A void is always in the shift of its sale, so the sum counts the non-voided sales. */
 async function countSales({ database }: ServiceContext, shiftId: string): Promise<number> {
   const { saleCount } = await database
-    .selectFrom('document')
-    .select(sql<number>`coalesce(sum(iif(type = 'sale', 1, -1)), 0)`.as('saleCount'))
+    .selectFrom('shiftDay')
+    .select(sql<number>`sum(saleCount)`.as('saleCount'))
     .where('shiftId', '=', shiftId)
-    .where('type', 'in', ['sale', 'void'])
     .executeTakeFirstOrThrow();
   return saleCount;
 }

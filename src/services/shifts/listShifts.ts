@@ -4,7 +4,7 @@ import { bindList } from '@/database/sqlFragments';
 import type { Money } from '@/domain/money';
 import { PAYMENT_ACCOUNTS } from '@/domain/payment';
 
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { findStaffDrawerId, selectShiftHeaders, type ShiftHeader } from './shiftHeader';
 
@@ -27,6 +27,6 @@ export async function listShifts(
   // The unary plus rules out the drawer index, with which SQLite would sort every shift of the drawer.
   if (staffDrawerId !== null) shifts = shifts.where(sql`+shiftOpen.drawerId`, '=', staffDrawerId);
   if (cursor) shifts = shifts.where('shiftOpen.documentId', '<', cursor);
-  const rows = await shifts.orderBy('shiftOpen.documentId', 'desc').limit(PAGE_SIZE).execute();
+  const rows = await shifts.orderBy('shiftOpen.documentId', 'desc').limit(PAGE_LIMIT).execute();
   return createPage(rows, (shift) => shift.id);
 }

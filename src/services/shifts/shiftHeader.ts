@@ -11,7 +11,7 @@ import { getRole } from '../session/role';
 /** `notCounted` is an open shift whose phone was removed or replaced, so that no phone can close it. */
 type ShiftStatus = 'open' | 'closed' | 'notCounted';
 
-/** closedAt, closingNote, countedCash and difference are null until the shift is closed. */
+/** closingId, closedAt, closingNote, countedCash and difference are null until the shift is closed. */
 export type ShiftHeader = InferResult<ReturnType<typeof selectShiftHeaders>>[number];
 
 export function selectShiftHeaders(database: Database) {
@@ -33,6 +33,7 @@ export function selectShiftHeaders(database: Database) {
       'opening.deviceId',
       'device.name as deviceName',
       'opening.occurredAt as openedAt',
+      'closing.id as closingId',
       'closing.occurredAt as closedAt',
       'closing.note as closingNote',
       'shiftClose.countedCash',

@@ -4,7 +4,7 @@ import type { Quantity } from '@/domain/quantity';
 import type { StockMovementReason } from '@/domain/stockMovement';
 
 import { getProductSummary } from '../catalog/productSummary';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 
 /** The sum of one document's movements for one product. */
@@ -32,13 +32,14 @@ export async function listStockHistory(
       'occurredAt',
       'reason',
       fn.sum<Quantity>('quantityDelta').as('quantityDelta'),
-      sql<string>`(select note from document where id = documentId)`.as('note'),
+      // A sale has no note, so most rows need no second lookup.
+      sql<string>`iif(reason = 'sale', '', (select note from document where id = documentId))`.as('note'),
     ])
     .where('productId', '=', productId)
     .groupBy(['occurredAt', 'documentId'])
     .orderBy('occurredAt', 'desc')
     .orderBy('documentId', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   if (cursor) {
     movements = movements.where(
       sql<SqlBool>`(occurredAt, documentId) < (${cursor.occurredAt}, ${cursor.documentId})`,

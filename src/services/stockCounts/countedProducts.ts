@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
 import { selectProductSummaries } from '../catalog/productSummary';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
 import { requireOwnerRole } from '../session/role';
 import { getQuantitiesAtCountTime } from '../stock/getQuantitiesAtCountTime';
@@ -43,6 +43,6 @@ export async function listCountedProducts(
   const lineQuery = selectCountLines(context)
     .where('line.sequenceNumber', '<', cursor ?? Number.MAX_SAFE_INTEGER)
     .orderBy('line.sequenceNumber', 'desc')
-    .limit(PAGE_SIZE);
+    .limit(PAGE_LIMIT);
   return createPage(await loadCountedProducts(context, lineQuery), (product) => product.sequenceNumber);
 }

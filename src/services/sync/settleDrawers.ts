@@ -17,11 +17,14 @@ async function separateSharedDrawers(transaction: TransactionContext): Promise<v
     .orderBy('isArchived')
     .orderBy('id', 'desc')
     .execute();
-  const holders = uniqBy(devices, (device) => device.drawerId);
+  const firstDevicePerDrawer = uniqBy(devices, (device) => device.drawerId);
   await updateEntities(
     transaction,
     'device',
-    difference(devices, holders).map(({ id }) => ({ id, patch: { drawerId: transaction.generateId() } })),
+    difference(devices, firstDevicePerDrawer).map(({ id }) => ({
+      id,
+      patch: { drawerId: transaction.generateId() },
+    })),
   );
 }
 

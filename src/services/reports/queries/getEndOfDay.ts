@@ -1,5 +1,3 @@
-import type { NotNull } from 'kysely';
-
 import type { DateRange } from '@/domain/calendarDate';
 
 import { getDailySummary, SALES_FIGURES } from './getDailySummary';
@@ -12,12 +10,10 @@ import { sumFields } from '../sumFields';
 export async function getEndOfDay(context: ServiceContext, range: DateRange) {
   const days = await getDailySummary(context, range);
   const shiftRows = await context.database
-    .selectFrom('document')
+    .selectFrom('shiftDay')
     .select('shiftId')
     .distinct()
     .where((builder) => builder.between('businessDate', range.startDate, range.endDate))
-    .where('shiftId', 'is not', null)
-    .$narrowType<{ shiftId: NotNull }>()
     .execute();
   const shifts = await Promise.all(shiftRows.map(({ shiftId }) => getReportedShift(context, shiftId)));
   return {

@@ -12,14 +12,13 @@ export type ReportedShift = Awaited<ReturnType<typeof getReportedShift>>;
 export async function getReportedShift(context: ServiceContext, shiftId: string) {
   const summary = await getShiftSummary(context, { shiftId });
   const range = await context.database
-    .selectFrom('document')
+    .selectFrom('shiftDay')
     .select(({ fn }) => [fn.min('businessDate').as('startDate'), fn.max('businessDate').as('endDate')])
     .where('shiftId', '=', shiftId)
     .executeTakeFirstOrThrow();
   const { rows: headers } = await sql<DocumentHeader>`
     select ${DOCUMENT_HEADER_COLUMNS} from document
-    where shiftId = ${shiftId} and type in ('shiftOpen', 'shiftClose')
-    order by id desc`.execute(context.database);
+    where id in (${shiftId}, ${summary.closingId})`.execute(context.database);
   const findLocalTime = (documentType: DocumentType) =>
     headers.find((header) => header.documentType === documentType)?.localTime ?? '';
   return {

@@ -45,8 +45,10 @@ export async function getSalesChart(
   const interval = dayCount > MAXIMUM_DAY_BAR_COUNT ? 'month' : 'day';
   const getBarStart = (date: CalendarDate) => (interval === 'month' ? date.slice(0, 7) : date);
   const daysByStart = groupBy(days, (day) => getBarStart(day.businessDate));
-  const starts = listIntegers(dayCount).map((dayIndex) => getBarStart(addCalendarDays(startDate, dayIndex)));
-  const bars = uniq(starts).map((start) => ({
+  const barStarts = listIntegers(dayCount).map((dayIndex) =>
+    getBarStart(addCalendarDays(startDate, dayIndex)),
+  );
+  const bars = uniq(barStarts).map((start) => ({
     start,
     totalSales: sumBy(daysByStart[start] ?? [], (day) => day.totalSales),
   }));

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { sql } from 'kysely';
 
@@ -5,6 +6,7 @@ import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 
 import type { ServiceContext } from '../../ServiceContext';
 import { requireReportAccess } from '../reportAccess';
+import { sumFields } from '../sumFields';
 import { listVatRateTotals, type VatRateTotal } from './listVatRateTotals';
 
 type DailyVatRateTotal = VatRateTotal & { businessDate: CalendarDate };
@@ -21,18 +23,26 @@ async function listDailyOutputRates(
     )) as json
     from (
       select * from vatDayTotal
-      where businessDate between ${range.startDate} and ${range.endDate} and direction <> 'input'
-      order by businessDate, direction, vatRateBasisPoints
+      where businessDate between ${range.startDate} and ${range.endDate} and direction = 'output'
+      order by businessDate, vatRateBasisPoints
     )`.execute(database);
   return rows.flatMap((row) => JSON.parse(row.json) as DailyVatRateTotal[]);
+}
+
+/** Returns the rates in ascending order, which is the order of an object's integer keys. */
+function sumByRate(dailyRates: readonly DailyVatRateTotal[]): VatRateTotal[] {
+  return Object.entries(groupBy(dailyRates, (day) => day.vatRateBasisPoints)).map(([rate, days]) => ({
+    vatRateBasisPoints: Number(rate),
+    ...sumFields(days, ['netAmount', 'vatAmount', 'grossAmount']),
+  }));
 }
 
 /** vatDue is negative when input VAT exceeds output VAT. */
 export async function getVatSummary(context: ServiceContext, range: DateRange) {
   await requireReportAccess(context, 'vat', range);
-  const outputRates = await listVatRateTotals(context, range, 'output');
   const inputRates = await listVatRateTotals(context, range, 'input');
   const dailyOutputRates = await listDailyOutputRates(context, range);
+  const outputRates = sumByRate(dailyOutputRates);
   const outputVat = sumBy(outputRates, (rate) => rate.vatAmount);
   const inputVat = sumBy(inputRates, (rate) => rate.vatAmount);
   return { outputRates, inputRates, dailyOutputRates, outputVat, inputVat, vatDue: outputVat - inputVat };
