@@ -29,15 +29,18 @@ function buildIgnorePatterns(packages) {
   return [`/node_modules/(?!${packages.join('|')})`, '/node_modules/@react-native/babel-preset/'];
 }
 
-const babelTransform = ['babel-jest', { presets: ['expo/internal/babel-preset'] }];
+const BABEL_PRESETS = ['expo/internal/babel-preset'];
 
 function createScreenProject(platform, testMatch) {
+  // jest-expo's own transform omits React Compiler, with which the app is bundled.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const transform = ['babel-jest', { presets: BABEL_PRESETS, caller }];
   return {
     ...commonConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': babelTransform },
+    transform: { '\\.[jt]sx?$': transform, '\\.mjs$': transform },
     transformIgnorePatterns: buildIgnorePatterns([...TRANSFORMED_PACKAGES, 'immer', 'lucide-react-native']),
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
   };
@@ -51,7 +54,7 @@ module.exports = {
       ...commonConfig,
       displayName: 'node',
       testMatch: ['<rootDir>/{src,test,scripts}/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': babelTransform },
+      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: BABEL_PRESETS }] },
       transformIgnorePatterns: buildIgnorePatterns(TRANSFORMED_PACKAGES),
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpPropertyTests.js'],
     },

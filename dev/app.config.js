@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
 // Expo Go and the browser ignore the native settings, so only these are taken from the release config.
-const { name, slug, version, scheme, orientation, userInterfaceStyle, extra } = expo;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments, extra } = expo;
 
 module.exports = {
   name,
@@ -10,6 +10,7 @@ module.exports = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   extra,
   platforms: ['ios', 'android', 'web'],
 };

@@ -3,6 +3,7 @@ import { escapeRegExp } from 'es-toolkit/string';
 
 import type { TabName } from '@/components/navigation/Routes';
 import type { BarcodeFormat } from '@/domain/barcode';
+import { getCalendarDate } from '@/domain/calendarDate';
 import type { Language } from '@/domain/language';
 import { createLocalization, type Localization } from '@/i18n/createLocalization';
 import { DEMO_CURRENCIES, selectDemoName } from '@dev/demo/demoCatalog';
@@ -30,7 +31,7 @@ export class PreviewApp {
       language,
       currencyCode: DEMO_CURRENCIES[language],
       region,
-      getTime: Date.now,
+      currentDate: getCalendarDate(Date.now(), 0),
     }).t;
   }
 

@@ -4,6 +4,7 @@ import { sortBy } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import { kebabCase } from 'es-toolkit/string';
 
+import { getCalendarDate } from '@/domain/calendarDate';
 import { DomainError } from '@/domain/errors/DomainError';
 import { createLocalization, type Localization } from '@/i18n/createLocalization';
 import { detectLayout } from '@/services/import/columns/detectLayout';
@@ -52,7 +53,7 @@ export async function previewProductFile(commandArguments: string[]) {
     language: options.language,
     currencyCode: options.currency,
     region: REGION,
-    getTime: Date.now,
+    currentDate: getCalendarDate(Date.now(), 0),
   });
   try {
     return await buildPreview(options, localization);

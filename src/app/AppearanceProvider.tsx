@@ -1,11 +1,12 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { use, useEffect, useMemo, type ReactNode } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 
-import { useDependencies } from '@/components/contexts';
+import { CurrentDateContext, useDependencies } from '@/components/contexts';
 import { selectCurrency, type CurrencyCode } from '@/domain/currency';
 import { selectLanguage } from '@/domain/language';
 import { createLocalization } from '@/i18n/createLocalization';
 import { LocalizationContext } from '@/i18n/useLocalization';
+import { getCurrentDate } from '@/services/getCurrentDate';
 import type { Preferences } from '@/services/session/preferences';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/ui/theme';
@@ -20,6 +21,8 @@ interface AppearanceProviderProps {
 /** Provides the language, layout direction and theme. What is not given follows the device. */
 export function AppearanceProvider({ preferences, currencyCode, children }: AppearanceProviderProps) {
   const { deviceLocale, clock, splashScreen } = useDependencies();
+  // The startup error screen has no CurrentDateContext.
+  const currentDate = use(CurrentDateContext) ?? getCurrentDate(clock);
   const systemScheme = useColorScheme();
   const { language, theme: themePreference = 'system' } = preferences ?? {};
   const theme =
@@ -30,9 +33,9 @@ export function AppearanceProvider({ preferences, currencyCode, children }: Appe
         language: language ?? selectLanguage(deviceLocale.getLanguageCodes()),
         currencyCode: currencyCode ?? selectCurrency(deviceLocale.getCurrencyCodes()),
         region: deviceLocale.getRegionFormat(),
-        getTime: clock.getTime,
+        currentDate,
       }),
-    [clock, currencyCode, deviceLocale, language],
+    [currencyCode, currentDate, deviceLocale, language],
   );
   useEffect(() => splashScreen.hide(), [splashScreen]);
 

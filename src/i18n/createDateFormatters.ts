@@ -20,7 +20,7 @@ type DateValue = CalendarDate | number;
 interface DateFormatOptions {
   language: Language;
   region: RegionFormat;
-  getTime: () => number;
+  currentDate: CalendarDate;
 }
 
 function toLocalDate(value: DateValue): Date {
@@ -28,7 +28,7 @@ function toLocalDate(value: DateValue): Date {
 }
 
 /** Intl.DateTimeFormat is not used: some Arabic locales return Hijri dates. */
-export function createDateFormatters({ language, region, getTime }: DateFormatOptions, t: TFunction) {
+export function createDateFormatters({ language, region, currentDate }: DateFormatOptions, t: TFunction) {
   /** pattern is a date-fns format string. */
   const formatDatePattern = (value: DateValue, pattern: string) =>
     format(toLocalDate(value), pattern, { locale: DATE_LOCALES[language] });
@@ -38,12 +38,14 @@ export function createDateFormatters({ language, region, getTime }: DateFormatOp
 
   /** Omits the current year. */
   function formatShortDate(value: DateValue): string {
-    return isSameYear(toLocalDate(value), getTime()) ? formatDatePattern(value, 'd MMM') : formatDate(value);
+    return isSameYear(toLocalDate(value), parseISO(currentDate))
+      ? formatDatePattern(value, 'd MMM')
+      : formatDate(value);
   }
 
   /** Returns "Today", "Yesterday" or the short date. */
   function formatRelativeDate(value: DateValue): string {
-    const elapsedDayCount = differenceInCalendarDays(getTime(), toLocalDate(value));
+    const elapsedDayCount = differenceInCalendarDays(parseISO(currentDate), toLocalDate(value));
     if (elapsedDayCount === 0) return t('common.today');
     return elapsedDayCount === 1 ? t('common.yesterday') : formatShortDate(value);
   }

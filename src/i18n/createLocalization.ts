@@ -7,6 +7,7 @@ import '@formatjs/intl-pluralrules/locale-data/tr.js';
 
 import { createInstance } from 'i18next';
 
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { CurrencyCode } from '@/domain/currency';
 import { DomainError } from '@/domain/errors/DomainError';
 import type { Language } from '@/domain/language';
@@ -25,7 +26,8 @@ interface LocalizationOptions {
   language: Language;
   currencyCode: CurrencyCode;
   region: RegionFormat;
-  getTime: () => number;
+  /** The date that is "Today". Formatters read no clock, because their results are memoized. */
+  currentDate: CalendarDate;
 }
 
 export type Localization = ReturnType<typeof createLocalization>;

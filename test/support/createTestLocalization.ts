@@ -1,3 +1,4 @@
+import { getCalendarDate } from '@/domain/calendarDate';
 import type { CurrencyCode } from '@/domain/currency';
 import type { Language } from '@/domain/language';
 import { createLocalization } from '@/i18n/createLocalization';
@@ -12,6 +13,6 @@ export function createTestLocalization(language: Language = 'en', currencyCode: 
     language,
     currencyCode,
     region: { decimalSeparator, groupingSeparator, uses24HourClock: true },
-    getTime: () => TEST_START_TIME,
+    currentDate: getCalendarDate(TEST_START_TIME, 0),
   });
 }

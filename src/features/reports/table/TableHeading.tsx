@@ -12,6 +12,7 @@ import type { TableModel } from './useReportTable';
 const SORT_ARROWS = { asc: ' ↑', desc: ' ↓' };
 
 export function TableHeading({ model }: { model: TableModel }) {
+  'use no memo'; // React Compiler cannot see the table state that a column's methods read.
   const theme = useTheme();
   const { t } = useLocalization();
 

@@ -28,6 +28,7 @@ interface TableRowProps {
 }
 
 export function TableRow({ model, row, rowModel, onOpenLink }: TableRowProps) {
+  'use no memo'; // React Compiler cannot see the table state that a row's methods read.
   const theme = useTheme();
   const localization = useLocalization();
   const depth = rowModel?.depth ?? 0;
