@@ -1,4 +1,5 @@
 import { useStockAlerts } from '@/features/alerts/useStockAlerts';
+import { useRestoreConfirmation } from '@/features/backup/useRestoreConfirmation';
 import { usePendingImport } from '@/features/onboarding/usePendingImport';
 import { useLicenseActivation } from '@/features/settings/useLicenseActivation';
 
@@ -6,6 +7,7 @@ import { useLicenseActivation } from '@/features/settings/useLicenseActivation';
 export function BusinessEffects() {
   useLicenseActivation();
   usePendingImport();
+  useRestoreConfirmation();
   useStockAlerts();
   return null;
 }

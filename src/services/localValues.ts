@@ -33,3 +33,14 @@ export async function writeLocalValue<Value>(
     .values({ key: localValue.key, value: JSON.stringify(value) })
     .execute();
 }
+
+/** Returns the stored value and deletes it, so that the next read returns defaultValue. */
+export async function takeLocalValue<Value>(
+  context: DatabaseContext,
+  localValue: LocalValue<Value>,
+): Promise<Value> {
+  const value = await readLocalValue(context, localValue);
+  if (value !== localValue.defaultValue)
+    await context.database.deleteFrom('localValue').where('key', '=', localValue.key).execute();
+  return value;
+}

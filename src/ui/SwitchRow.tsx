@@ -1,8 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { LIGHT_THEME, useTheme } from './theme';
+import { useTheme } from './theme';
+import { RADIUS } from './tokens';
 
 interface SwitchRowProps {
   title: string;
@@ -12,7 +15,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => unknown;
 }
 
-/** The whole row is the control; the switch only displays its state. */
+/** The whole row is the control. The switch is drawn, so that it follows the app's direction, not the phone's. */
 export function SwitchRow({ title, subtitle, leading, value, onChange }: SwitchRowProps) {
   const theme = useTheme();
   return (
@@ -24,14 +27,24 @@ export function SwitchRow({ title, subtitle, leading, value, onChange }: SwitchR
       leading={leading}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={value}
-            trackColor={{ true: theme.primary, false: theme.inputBorder }}
-            thumbColor={LIGHT_THEME.surface}
-          />
+        <View
+          style={[
+            styles.track,
+            value && styles.checkedTrack,
+            { backgroundColor: value ? theme.primary : theme.inputBorder },
+          ]}
+        >
+          <View style={[styles.thumb, { backgroundColor: theme.surface }]}>
+            {value && <Icon icon={Check} size={16} color={theme.primary} />}
+          </View>
         </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 50, padding: 3, borderRadius: RADIUS.full },
+  checkedTrack: { alignItems: 'flex-end' },
+  thumb: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+});

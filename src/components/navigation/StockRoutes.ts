@@ -7,4 +7,5 @@ export type StockRoutes = {
   ProductForm: { productId?: string; barcode?: string; name?: string } | undefined;
   StockAdjust: { productId: string };
   Categories: undefined;
+  ArchivedProducts: undefined;
 };

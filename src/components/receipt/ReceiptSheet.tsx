@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useLocalization } from '@/i18n/useLocalization';
 import { buildReceipt } from '@/services/receipts/buildReceipt';
 import { getPaperWidth, setPaperWidth } from '@/services/receipts/receiptSettings';
@@ -12,8 +14,14 @@ import { QueryView } from '../data/QueryView';
 import { useCommand } from '../data/useCommand';
 import { useServiceQuery } from '../data/useServiceQuery';
 
+interface ReceiptSheetProps {
+  saleId: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
 /** Previews the receipt of a sale, refund or void, and shares or prints it. */
-export function ReceiptSheet({ saleId, onClose }: { saleId: string; onClose: () => void }) {
+export function ReceiptSheet({ saleId, onClose, children }: ReceiptSheetProps) {
   const localization = useLocalization();
   const business = useBusiness();
   const saleQuery = useServiceQuery(getSaleDetail, { saleId });
@@ -29,6 +37,7 @@ export function ReceiptSheet({ saleId, onClose }: { saleId: string; onClose: () 
         {(sale) => <ReceiptPreview receipt={buildReceipt(sale, business, localization)} />}
       </QueryView>
       {paperWidthMm !== undefined && <PaperWidthControl value={paperWidthMm} onChange={savePaperWidth} />}
+      {children}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { FigureTiles } from '@/components/FigureTiles';
 import { useLocalization } from '@/i18n/useLocalization';
 import { formatReportValue } from '@/services/reports/formatReportValue';
 import type { Report } from '@/services/reports/Report';
@@ -5,7 +6,6 @@ import { Card } from '@/ui/Card';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { useTheme } from '@/ui/theme';
 
-import { FigureTiles } from './FigureTiles';
 import { getFigureColor } from './getFigureColor';
 import { HeadlineFigure } from './HeadlineFigure';
 

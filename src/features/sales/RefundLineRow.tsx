@@ -1,8 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DomainError } from '@/domain/errors/DomainError';
 import type { Money } from '@/domain/money';
@@ -10,13 +7,9 @@ import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { SaleDetailLine } from '@/services/sales/getSaleDetail';
-import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { NumberSheet } from '@/ui/sheets/NumberSheet';
-import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
-import { RADIUS } from '@/ui/tokens';
-import { Touchable } from '@/ui/Touchable';
+import { Stepper } from '@/ui/Stepper';
 
 interface RefundLineRowProps {
   /** What remains of the sold line. */
@@ -27,9 +20,7 @@ interface RefundLineRowProps {
 }
 
 export function RefundLineRow({ line, quantity, amount, onChange }: RefundLineRowProps) {
-  const theme = useTheme();
-  const localization = useLocalization();
-  const { t, formatMoney, formatQuantity } = localization;
+  const { t, formatMoney, formatQuantity } = useLocalization();
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const name = formatLineName(line, t);
   const limitText = t('sales.refund.limit', { quantity: formatQuantity(line.quantity, line.unit) });
@@ -43,30 +34,20 @@ export function RefundLineRow({ line, quantity, amount, onChange }: RefundLineRo
   }
 
   const stepper = (
-    <View style={[styles.stepper, { backgroundColor: theme.background }]}>
-      <IconButton
-        icon={Minus}
-        variant="plain"
-        label={t('sales.refund.decrease', { name })}
-        disabled={quantity === 0}
-        onPress={() => addQuantity(-step)}
-      />
-      <Touchable
-        label={t('sales.refund.quantity', { name })}
-        aria-valuetext={formatQuantity(quantity, line.unit)}
-        style={styles.quantity}
-        onPress={() => setIsKeypadOpen(true)}
-      >
-        <Text weight={600}>{formatQuantity(quantity, line.unit)}</Text>
-      </Touchable>
-      <IconButton
-        icon={Plus}
-        variant="plain"
-        label={t('sales.refund.increase', { name })}
-        disabled={quantity === line.quantity}
-        onPress={() => addQuantity(step)}
-      />
-    </View>
+    <Stepper
+      valueText={formatQuantity(quantity, line.unit)}
+      edit={{ label: t('sales.refund.quantity', { name }), onPress: () => setIsKeypadOpen(true) }}
+      decrease={{
+        label: t('sales.refund.decrease', { name }),
+        disabled: quantity === 0,
+        onPress: () => addQuantity(-step),
+      }}
+      increase={{
+        label: t('sales.refund.increase', { name }),
+        disabled: quantity === line.quantity,
+        onPress: () => addQuantity(step),
+      }}
+    />
   );
   return (
     <>
@@ -88,8 +69,3 @@ export function RefundLineRow({ line, quantity, amount, onChange }: RefundLineRo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', borderRadius: RADIUS.full },
-  quantity: { minWidth: 36, alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,16 +1,14 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
-import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
+import { ProductSearchField } from '@/components/scanner/ProductSearchField';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
-import { SearchField } from '@/ui/fields/SearchField';
 import { IconButton } from '@/ui/IconButton';
 import { layoutStyles } from '@/ui/layoutStyles';
 
@@ -32,10 +30,8 @@ const CART_COLUMN_WIDTH = 380;
 export function Register() {
   const { t } = useLocalization();
   const { width } = useWindowDimensions();
-  const isFocused = useIsFocused();
   const [view, setView] = useState<'tiles' | 'cart' | 'camera'>('cart');
   const [query, setQuery] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [sheet, openSheet] = useState<SellSheet | null>(null);
   const { unsoldScan, dismissUnsoldScan, addLine, addProduct, addCode } = useCartEntry(openSheet);
   const hasLines = useCartState(({ cart }) => cart.lines.length > 0);
@@ -50,8 +46,15 @@ export function Register() {
 
   function finishSearch() {
     setQuery('');
-    if (isSearchFocused) Keyboard.dismiss();
+    // Without a query the handheld scanner's input has the focus, and must keep it.
+    if (query !== '') Keyboard.dismiss();
     if (!isCameraOpen) setView('cart');
+  }
+
+  function toggleCamera() {
+    Keyboard.dismiss();
+    setQuery('');
+    setView(isCameraOpen ? 'tiles' : 'camera');
   }
 
   function addTypedCode(code: string) {
@@ -59,7 +62,6 @@ export function Register() {
     void addCode(code);
   }
 
-  const submitSearch = useSearchSubmit(addTypedCode);
   const selectTile = useCallback(
     (product: ProductSummary) => {
       setView((currentView) => (currentView === 'cart' ? 'tiles' : currentView));
@@ -92,22 +94,17 @@ export function Register() {
     <View style={styles.columns}>
       <View style={layoutStyles.fill}>
         <ScreenToolbar>
-          <SearchField
-            label={t('sell.search')}
+          <ProductSearchField
             value={query}
             onChange={setQuery}
-            onFocus={() => setIsSearchFocused(true)}
-            onBlur={() => setIsSearchFocused(false)}
-            onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
+            onCode={addTypedCode}
+            isScannerPaused={sheet !== null}
             trailing={
               <IconButton
                 variant="primary"
                 icon={isCameraOpen ? LayoutGrid : ScanBarcode}
                 label={t(isCameraOpen ? 'sell.showProducts' : 'common.scanner.scan')}
-                onPress={() => {
-                  finishSearch();
-                  setView(isCameraOpen ? 'tiles' : 'camera');
-                }}
+                onPress={toggleCamera}
               />
             }
           />
@@ -142,7 +139,6 @@ export function Register() {
           <CartFooter openSheet={openSheet} />
         </View>
       )}
-      {isFocused && !isSearchFocused && !sheet && <KeyboardScannerInput onScan={addTypedCode} />}
       {sheet && <SellSheets sheet={sheet} openSheet={openSheet} addLine={addLine} addCode={addCode} />}
     </View>
   );

@@ -202,3 +202,18 @@ describe('cart', () => {
     ]);
   });
 });
+
+test.each([
+  ['Edit Milk', 'Milk'],
+  ['Discount', 'Discount on the sale'],
+])('reports a handheld scan during the sheet that "%s" opens', async (buttonLabel, sheetTitle) => {
+  await renderAndScan(MILK_BARCODE);
+  await pressButton(buttonLabel);
+  await screen.findByRole('heading', { name: sheetTitle });
+
+  await fireEvent(screen.getByLabelText('Handheld scanner input'), 'submitEditing', {
+    nativeEvent: { text: MILK_BARCODE },
+  });
+
+  expect(await screen.findByRole('alert', { name: /That scan was not added/ })).toBeOnTheScreen();
+});

@@ -1,11 +1,18 @@
-import { useIsOwner, useServiceContext } from '@/components/contexts';
+import { useIsOwner } from '@/components/contexts';
+import { useServiceQuery } from '@/components/data/useServiceQuery';
+import { ProductIcon } from '@/components/product/ProductIcon';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
 import { extractTypedBarcode } from '@/domain/barcode';
 import type { NewCartLine } from '@/domain/cart/Cart';
+import { calculateLineAmount } from '@/domain/salePricing';
+import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
-import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
+import { resolveTypedCode } from '@/services/cart/resolveSaleCode';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+import { ScrollContent } from '@/ui/ScrollContent';
 
 import type { OpenSellSheet } from './SellSheets';
 import { useAmountLine } from './useAmountLine';
@@ -18,30 +25,41 @@ interface SellSearchResultsProps {
 }
 
 export function SellSearchResults({ query, openSheet, addProduct, onFinish }: SellSearchResultsProps) {
-  const { t } = useLocalization();
+  const { t, formatMoney, formatQuantity } = useLocalization();
   const isOwner = useIsOwner();
   const startAmountLine = useAmountLine(openSheet);
-  const context = useServiceContext();
-  const barcode = extractTypedBarcode(query);
+  const { data: match } = useServiceQuery(resolveTypedCode, { query });
 
-  /** A typed pack barcode or scale label sells what a scan of it would. */
-  async function resolveTypedCode() {
-    return barcode === null ? null : resolveSaleCode(context, { code: barcode });
+  function selectProduct(product: ProductSummary, line?: NewCartLine) {
+    onFinish();
+    addProduct(product, line);
   }
 
-  async function selectProduct(product: ProductSummary) {
-    const match = await resolveTypedCode();
+  function sellUnlistedProduct() {
     onFinish();
-    addProduct(product, match?.product.id === product.id ? match.line : undefined);
-  }
-
-  async function sellUnlistedProduct() {
-    const match = await resolveTypedCode();
-    onFinish();
-    if (match && !match.product.isArchived) return addProduct(match.product, match.line);
     if (!isOwner) return startAmountLine();
+    const barcode = extractTypedBarcode(query);
     openSheet(
       barcode === null ? { type: 'newProduct', initialName: query.trim() } : { type: 'newProduct', barcode },
+    );
+  }
+
+  // A typed pack barcode or scale label sells what a scan of it would.
+  if (match?.line && !match.product.isArchived) {
+    const { product, line } = match;
+    const amount = calculateLineAmount(line);
+    return (
+      <ScrollContent>
+        <RowGroup>
+          <ListRow
+            leading={<ProductIcon product={product} />}
+            title={formatLineName(line, t)}
+            subtitle={line.unit === 'piece' ? '' : formatQuantity(line.quantity, line.unit)}
+            value={product.isOpenPrice && amount === 0 ? t('sell.typePrice') : formatMoney(amount)}
+            onPress={() => selectProduct(product, line)}
+          />
+        </RowGroup>
+      </ScrollContent>
     );
   }
 

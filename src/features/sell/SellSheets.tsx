@@ -7,12 +7,13 @@ import { calculateLineAmount } from '@/domain/salePricing';
 import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 
-import { useCartStore } from './cart/CartProvider';
+import { useCartState, useCartStore } from './cart/CartProvider';
 import { DiscountSheet } from './sheets/DiscountSheet';
 import { HeldCartsSheet } from './sheets/HeldCartsSheet';
 import { LineMenuSheet } from './sheets/LineMenuSheet';
 import { PriceSheet } from './sheets/PriceSheet';
 import { QuantitySheet } from './sheets/QuantitySheet';
+import { ScanRefusalInput } from './sheets/ScanRefusalInput';
 
 export type SellSheet =
   | { type: 'quantity' | 'price'; line: CartLine | NewCartLine }
@@ -34,7 +35,7 @@ interface SellSheetsProps {
 export function SellSheets({ sheet, openSheet, addLine, addCode }: SellSheetsProps) {
   const { t } = useLocalization();
   const store = useCartStore();
-  const { cart } = store.getState();
+  const cart = useCartState((state) => state.cart);
   const closeSheet = () => openSheet(null);
 
   async function saveLine(line: CartLine | NewCartLine, patch: Partial<NewCartLine>) {
@@ -95,6 +96,10 @@ export function SellSheets({ sheet, openSheet, addLine, addCode }: SellSheetsPro
         />
       );
     case 'receipt':
-      return <ReceiptSheet saleId={sheet.saleId} onClose={closeSheet} />;
+      return (
+        <ReceiptSheet saleId={sheet.saleId} onClose={closeSheet}>
+          <ScanRefusalInput />
+        </ReceiptSheet>
+      );
   }
 }

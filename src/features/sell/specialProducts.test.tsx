@@ -42,7 +42,7 @@ describe('pack barcode', () => {
     await renderRegister(createColaWithPack);
 
     await typeText('Search name or barcode', PACK_BARCODE);
-    await pressButton(/^Cola, 0 in stock/);
+    await pressButton(/^Cola.*24.*, €20.00/);
 
     await expectCartTotal('€20.00');
   });
@@ -53,6 +53,17 @@ describe('scale label', () => {
     await scanWeightLabel(CHEESE);
 
     await expectCartTotal('€134.98');
+  });
+
+  test('shows its weight and price when typed', async () => {
+    await renderRegister(async ({ context }) => {
+      await replaceScaleLabelLayouts(context, [WEIGHT_LAYOUT]);
+      await createProduct(context, CHEESE);
+    });
+
+    await typeText('Search name or barcode', WEIGHT_LABEL);
+
+    expect(await screen.findByRole('button', { name: /^Cheese, 0.347.kg, €134.98/ })).toBeOnTheScreen();
   });
 
   test('creates a weighed product for an unknown item code', async () => {

@@ -87,6 +87,7 @@ export const backup: Translation<typeof source, 'ar'> = {
       'سيُستبدل كل ما على هذا الهاتف. تُحفظ نسخة أمان يمكنك الرجوع إليها من شاشة النسخ الاحتياطي.',
     laterRecordsHint: 'لا تشمل النسخة ما سُجّل بعد هذا التاريخ.',
     replace: 'استبدال بياناتي',
+    done: 'تمت استعادة بياناتك',
   },
   recovery: {
     otherSource: 'من ملف أو هاتف آخر',

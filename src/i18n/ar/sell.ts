@@ -116,6 +116,8 @@ export const sell: Translation<typeof source, 'ar'> = {
     noProductMatches: 'لا يوجد بعد صنف برمز أو باركود {{itemCode}}.',
     sellsAs: 'يبيع {{name}} بمبلغ {{amount, money}}.',
   },
+  firstUseTitle: 'امسح أول صنف',
+  firstUseMessage: 'أدخل اسمه وسعره مرة واحدة، وسيُحفظ للمرات القادمة.',
   errors: {
     scalePrefixInUse: 'هذه البادئة مستخدمة في شكل آخر',
     scalePrefixInvalid: 'استخدم من رقم إلى ثلاثة أرقام',

@@ -98,7 +98,7 @@ export const stock: Translation<typeof source, 'ar'> = {
   delete: {
     action: 'حذف الصنف',
     title: 'حذف {{productName}}؟',
-    message: 'تبقى المبيعات السابقة في التقارير. إن كان له باركود فامسحه لاستعادة الصنف.',
+    message: 'تبقى المبيعات السابقة في التقارير. يمكنك استعادته من «الأصناف المحذوفة».',
     quantity: 'الكمية المشطوبة',
     loss: 'تُسجَّل خسارةً',
     done: 'تم حذف {{productName}}',
@@ -224,6 +224,12 @@ export const stock: Translation<typeof source, 'ar'> = {
     battery: 'بطارية',
     newspaper: 'صحيفة',
     package: 'صندوق',
+  },
+  archive: {
+    title: 'الأصناف المحذوفة',
+    search: 'ابحث بالاسم',
+    emptyTitle: 'لا توجد أصناف محذوفة',
+    emptyMessage: 'إذا حذفت صنفًا يمكنك استعادته من هنا.',
   },
   errors: {
     lossExceedsStock: 'هذا أكثر من الكمية الموجودة في المخزون',

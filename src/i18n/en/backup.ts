@@ -69,6 +69,7 @@ export const backup = {
       'This replaces everything on this phone. A safety copy is kept, and you can go back to it under Backup and restore.',
     laterRecordsHint: 'Anything recorded after this date is not included.',
     replace: 'Replace my data',
+    done: 'Your data is restored',
   },
   recovery: {
     otherSource: 'From a file or another phone',

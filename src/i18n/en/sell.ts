@@ -110,6 +110,8 @@ export const sell = {
     noProductMatches: 'No product has the SKU or barcode {{itemCode}} yet.',
     sellsAs: 'Sells {{name}} for {{amount, money}}.',
   },
+  firstUseTitle: 'Scan your first product',
+  firstUseMessage: 'Give it a name and a price once, and it is saved for next time.',
   errors: {
     scalePrefixInUse: 'Another layout has this prefix',
     scalePrefixInvalid: 'Use one to three digits',

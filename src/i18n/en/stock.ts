@@ -91,7 +91,7 @@ export const stock = {
   delete: {
     action: 'Delete product',
     title: 'Delete {{productName}}?',
-    message: 'Past sales stay in your reports. If it has a barcode, scan it to bring the product back.',
+    message: 'Past sales stay in your reports. You can bring it back from Deleted products.',
     quantity: 'Stock written off',
     loss: 'Recorded as a loss',
     done: '{{productName}} deleted',
@@ -217,6 +217,12 @@ export const stock = {
     battery: 'Battery',
     newspaper: 'Newspaper',
     package: 'Box',
+  },
+  archive: {
+    title: 'Deleted products',
+    search: 'Search by name',
+    emptyTitle: 'No deleted products',
+    emptyMessage: 'A product you delete waits here, so you can bring it back.',
   },
   errors: {
     lossExceedsStock: 'That is more than you have in stock',

@@ -77,6 +77,7 @@ export const backup: Translation<typeof source, 'es'> = {
       'Esto reemplaza todo lo de este teléfono. Se guarda una copia de lo actual, y puedes volver a ella desde Ajustes.',
     laterRecordsHint: 'No incluye lo registrado después de esta fecha.',
     replace: 'Reemplazar mis datos',
+    done: 'Tus datos se han restaurado',
   },
   recovery: {
     otherSource: 'Desde un archivo u otro teléfono',

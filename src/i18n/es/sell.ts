@@ -113,6 +113,8 @@ export const sell: Translation<typeof source, 'es'> = {
     noProductMatches: 'Ningún producto tiene aún el SKU o código {{itemCode}}.',
     sellsAs: 'Vende {{name}} por {{amount, money}}.',
   },
+  firstUseTitle: 'Escanea tu primer producto',
+  firstUseMessage: 'Ponle nombre y precio una vez y quedará guardado.',
   errors: {
     scalePrefixInUse: 'Otro formato ya usa este prefijo',
     scalePrefixInvalid: 'Usa de uno a tres dígitos',

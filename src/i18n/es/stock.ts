@@ -95,8 +95,7 @@ export const stock: Translation<typeof source, 'es'> = {
   delete: {
     action: 'Eliminar producto',
     title: '¿Eliminar {{productName}}?',
-    message:
-      'Las ventas pasadas siguen en tus informes. Si tiene código, escanéalo para recuperar el producto.',
+    message: 'Las ventas pasadas siguen en tus informes. Puedes recuperarlo en Productos eliminados.',
     quantity: 'Se dan de baja',
     loss: 'Se anota como merma',
     done: 'Se eliminó {{productName}}',
@@ -222,6 +221,12 @@ export const stock: Translation<typeof source, 'es'> = {
     battery: 'Pila',
     newspaper: 'Periódico',
     package: 'Caja',
+  },
+  archive: {
+    title: 'Productos eliminados',
+    search: 'Buscar por nombre',
+    emptyTitle: 'No hay productos eliminados',
+    emptyMessage: 'Si eliminas un producto, podrás recuperarlo aquí.',
   },
   errors: {
     lossExceedsStock: 'Es más de lo que hay en existencias',

@@ -73,6 +73,7 @@ export const backup: Translation<typeof source, 'tr'> = {
       'Bu telefondaki her şey değiştirilir. Bir güvenlik kopyası saklanır; yedekleme ekranından ona dönebilirsiniz.',
     laterRecordsHint: 'Bu tarihten sonra kaydedilenler bu yedekte yoktur.',
     replace: 'Verilerimi değiştir',
+    done: 'Verileriniz geri yüklendi',
   },
   recovery: {
     otherSource: 'Dosyadan ya da başka telefondan',

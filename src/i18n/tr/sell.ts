@@ -112,6 +112,8 @@ export const sell: Translation<typeof source, 'tr'> = {
     noProductMatches: 'Stok kodu ya da barkodu {{itemCode}} olan ürün yok.',
     sellsAs: '{{name}}, {{amount, money}} olarak satılır.',
   },
+  firstUseTitle: 'İlk ürününüzü okutun',
+  firstUseMessage: 'Adını ve fiyatını bir kez girin, sonraki satışlar için kaydedilsin.',
   errors: {
     scalePrefixInUse: 'Bu ön ek başka bir düzende var',
     scalePrefixInvalid: 'Bir ila üç rakam yazın',

@@ -94,7 +94,7 @@ export const stock: Translation<typeof source, 'tr'> = {
   delete: {
     action: 'Ürünü sil',
     title: '{{productName}} silinsin mi?',
-    message: 'Geçmiş satışlar raporlarda kalır. Barkodu varsa okutarak ürünü geri getirebilirsiniz.',
+    message: 'Geçmiş satışlar raporlarda kalır. Ürünü Silinen ürünler’den geri getirebilirsiniz.',
     quantity: 'Düşülecek stok',
     loss: 'Fire tutarı',
     done: '{{productName}} silindi',
@@ -220,6 +220,12 @@ export const stock: Translation<typeof source, 'tr'> = {
     battery: 'Pil',
     newspaper: 'Gazete',
     package: 'Kutu',
+  },
+  archive: {
+    title: 'Silinen ürünler',
+    search: 'Ada göre ara',
+    emptyTitle: 'Silinen ürün yok',
+    emptyMessage: 'Sildiğiniz ürünleri buradan geri getirebilirsiniz.',
   },
   errors: {
     lossExceedsStock: 'Stoktaki miktardan fazla',

@@ -1,9 +1,12 @@
+import * as v from 'valibot';
+
 import { deleteDatabaseFile } from '@/database/databaseFiles';
 import { withDatabaseFile } from '@/database/withDatabaseFile';
 import { DomainError } from '@/domain/errors/DomainError';
 import type { PickedFile } from '@/platform/DocumentPicker';
 
 import { getBusiness } from '../business/getBusiness';
+import { writeLocalValue, type LocalValue } from '../localValues';
 import type { LongTaskOptions } from '../longTask';
 import type { ServiceContext } from '../ServiceContext';
 import { activateDatabase } from './activateDatabase';
@@ -16,6 +19,12 @@ import { summarizeRestore, type RestoreSummary } from './summarizeRestore';
 import { claimDatabase } from '../session/deviceIdentity';
 import { requireOwnerRole } from '../session/role';
 import { recordCopiedVersionVector } from '../sync/peerStates';
+
+export const IS_FIRST_START_AFTER_RESTORE: LocalValue<boolean> = {
+  key: 'isFirstStartAfterRestore',
+  schema: v.boolean(),
+  defaultValue: false,
+};
 
 export type RestoreSource = { file: PickedFile } | { localCopy: LocalCopy };
 
@@ -73,6 +82,7 @@ export async function commitRestore(
         await recordBackupExport(transaction, { createdAt: savedAt });
       }
       await claimDatabase(transaction);
+      await writeLocalValue(transaction, IS_FIRST_START_AFTER_RESTORE, true);
     },
   });
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { PickedFile } from '@/platform/DocumentPicker';
 
-import { readLocalValue, writeLocalValue, type LocalValue } from '../localValues';
+import { takeLocalValue, writeLocalValue, type LocalValue } from '../localValues';
 import type { ServiceContext } from '../ServiceContext';
 
 /** A product list that was picked before the business existed. */
@@ -17,8 +17,6 @@ export function setPendingImportFile(context: ServiceContext, file: PickedFile |
 }
 
 /** Returns the file once. */
-export async function takePendingImportFile(context: ServiceContext): Promise<PickedFile | null> {
-  const file = await readLocalValue(context, PENDING_IMPORT_FILE);
-  if (file) await setPendingImportFile(context, null);
-  return file;
+export function takePendingImportFile(context: ServiceContext): Promise<PickedFile | null> {
+  return takeLocalValue(context, PENDING_IMPORT_FILE);
 }

@@ -1,3 +1,4 @@
+import { extractTypedBarcode } from '@/domain/barcode';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { createCartLine, getFixedAmountFields } from '@/domain/cart/createCartLine';
 import { getCurrencyExponent } from '@/domain/currency';
@@ -43,8 +44,10 @@ async function findScaleProduct(context: ServiceContext, { layout, itemCode }: S
     candidates.push(
       ...(await selectProductSummaries(context.database).where('product.sku', '=', code).execute()),
     );
+    const activeProduct = candidates.find((product) => !product.isArchived);
+    if (activeProduct) return activeProduct;
   }
-  return candidates.find((product) => !product.isArchived) ?? candidates[0];
+  return candidates[0];
 }
 
 async function resolveScaleLabel(
@@ -84,4 +87,13 @@ export async function resolveSaleCode(
   if (barcodeMatch) return resolveBarcodeMatch(barcodeMatch);
   const label = parseScaleLabel(input.code, await listScaleLabelLayouts(context));
   return label && resolveScaleLabel(context, label);
+}
+
+/** Returns null unless the whole search query is a known code. */
+export async function resolveTypedCode(
+  context: ServiceContext,
+  { query }: { query: string },
+): Promise<ResolvedSaleCode | null> {
+  const code = extractTypedBarcode(query);
+  return code === null ? null : resolveSaleCode(context, { code });
 }

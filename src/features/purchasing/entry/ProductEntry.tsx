@@ -6,15 +6,13 @@ import { Keyboard } from 'react-native';
 
 import { ScreenFocusContext } from '@/components/navigation/ScreenFocusContext';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
-import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
 import { ProductScanner } from '@/components/scanner/ProductScanner';
-import { useSearchSubmit } from '@/components/scanner/useSearchSubmit';
+import { ProductSearchField } from '@/components/scanner/ProductSearchField';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
-import { SearchField } from '@/ui/fields/SearchField';
 import { IconButton } from '@/ui/IconButton';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
@@ -31,7 +29,6 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
   const { t } = useLocalization();
   const reportError = use(ErrorReporterContext);
   const isScreenFocused = use(ScreenFocusContext);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [query, setQuery] = useState('');
   const [isCameraEnabled, setIsCameraEnabled] = useState(true);
   const [prompt, setPrompt] = useState<CatalogPrompt | null>(null);
@@ -60,7 +57,6 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
     closeSearch();
   }
 
-  const submitSearch = useSearchSubmit(submitTypedCode);
   const cameraButton = (
     <IconButton
       icon={isCameraVisible ? CameraOff : ScanBarcode}
@@ -80,13 +76,11 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
   return (
     <>
       <ScreenToolbar>
-        <SearchField
-          label={t('sell.search')}
+        <ProductSearchField
           value={query}
           onChange={setQuery}
-          onFocus={() => setIsSearchFocused(true)}
-          onBlur={() => setIsSearchFocused(false)}
-          onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
+          onCode={submitTypedCode}
+          isScannerPaused={isSheetOpen}
           trailing={cameraButton}
         />
         {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}
@@ -95,9 +89,6 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
         children
       ) : (
         <ProductSearchResults query={query} onSelect={selectProduct} emptyAction={createButton} />
-      )}
-      {isScreenFocused && !isSearchFocused && !isSheetOpen && (
-        <KeyboardScannerInput onScan={submitTypedCode} />
       )}
       {prompt && (
         <CatalogPromptSheet prompt={prompt} onSelect={selectProduct} onClose={() => setPrompt(null)} />

@@ -1,5 +1,6 @@
 import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
+import { FigureTiles } from '@/components/FigureTiles';
 import { roundToStep, type Money } from '@/domain/money';
 import { useLocalization } from '@/i18n/useLocalization';
 import { listUncostedNotices } from '@/services/reports/definitions/listUncostedNotices';
@@ -8,7 +9,6 @@ import type { ReportPeriod } from '@/services/reports/reportPeriod';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { Text } from '@/ui/Text';
 
-import { FigureTiles } from '../FigureTiles';
 import { ReportMenu } from './ReportMenu';
 import { SalesCard } from './SalesCard';
 

@@ -7,6 +7,7 @@ import { useDependencies, useServiceContext } from '@/components/contexts';
 import { CustomerPickerSheet } from '@/components/customer/CustomerPickerSheet';
 import { useRefreshQueries } from '@/components/data/useRefreshQueries';
 import type { ScreenProps } from '@/components/navigation/Routes';
+import { PAYMENT_METHOD_APPEARANCE } from '@/components/paymentMethodAppearance';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { priceCart } from '@/domain/cart/priceCart';
@@ -21,7 +22,7 @@ import { Keypad } from '@/ui/keypad/Keypad';
 import { Notice } from '@/ui/Notice';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { ConfirmSheet } from '@/ui/sheets/ConfirmSheet';
-import { Text } from '@/ui/Text';
+import { StatusMessage } from '@/ui/StatusMessage';
 import { useIsShortScreen } from '@/ui/useIsShortScreen';
 
 import { CashSuggestions } from './CashSuggestions';
@@ -139,10 +140,12 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
             onChangeCustomer={() => setOpenSheet('customer')}
           />
         )}
-        {!hasKeypad && (
-          <Text variant="secondary" align="center">
-            {t(`sell.methodHints.${method}`)}
-          </Text>
+        {!hasKeypad && !(method === 'credit' && customer) && (
+          <StatusMessage
+            {...PAYMENT_METHOD_APPEARANCE[method]}
+            title={t(`common.paymentMethods.${method}`)}
+            message={t(`sell.methodHints.${method}`)}
+          />
         )}
       </ScrollContent>
       <ScreenFooter>

@@ -8,6 +8,8 @@ import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
 
+import { ScanRefusalInput } from './ScanRefusalInput';
+
 interface DiscountSheetProps {
   title: string;
   baseAmount: Money;
@@ -50,6 +52,7 @@ export function DiscountSheet({ title, baseAmount, discount, onSubmit, onClose }
         value={kind}
         onChange={setKind}
       />
+      <ScanRefusalInput />
     </KeypadSheet>
   );
 }

@@ -12,6 +12,7 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/sheets/Sheet';
 
+import { ScanRefusalInput } from './ScanRefusalInput';
 import { useSwitchCart } from '../cart/useSwitchCart';
 
 export function HeldCartsSheet({ onClose }: { onClose: () => void }) {
@@ -42,6 +43,7 @@ export function HeldCartsSheet({ onClose }: { onClose: () => void }) {
           </RowGroup>
         )}
       </QueryView>
+      <ScanRefusalInput />
     </Sheet>
   );
 }

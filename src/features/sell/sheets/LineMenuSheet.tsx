@@ -9,6 +9,7 @@ import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { MenuSheet } from '@/ui/sheets/MenuSheet';
 
+import { ScanRefusalInput } from './ScanRefusalInput';
 import { useCartStore } from '../cart/CartProvider';
 import type { OpenSellSheet } from '../SellSheets';
 
@@ -43,6 +44,8 @@ export function LineMenuSheet({ line, openSheet }: { line: CartLine; openSheet: 
         },
         { icon: Trash, tone: 'red', title: t('common.remove'), onPress: () => store.removeLines([line]) },
       ]}
-    />
+    >
+      <ScanRefusalInput />
+    </MenuSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -16,6 +17,7 @@ import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Chip } from '@/ui/Chip';
 import { IconTile } from '@/ui/IconTile';
 import { LoadingState } from '@/ui/LoadingState';
+import { StatusMessage } from '@/ui/StatusMessage';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { ProductTile } from './ProductTile';
@@ -71,6 +73,14 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
   }
 
   if (favorites.isPending) return <LoadingState />;
+  const firstUseHint = (
+    <StatusMessage
+      icon={ScanBarcode}
+      tone="green"
+      title={t('sell.firstUseTitle')}
+      message={t('sell.firstUseMessage')}
+    />
+  );
   return (
     <>
       <ScreenToolbar>
@@ -91,6 +101,7 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
             numColumns={Math.max(Math.floor(width / (MINIMUM_COLUMN_WIDTH * fontScale)), 2)}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
             renderItem={({ item }) => renderTile(item)}
+            ListFooterComponent={isOwner && group === null && rows.length === 0 ? firstUseHint : null}
             onEndReached={() => loadNextPage(products)}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="always"

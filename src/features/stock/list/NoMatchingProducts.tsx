@@ -4,14 +4,13 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { useIsOwner } from '@/components/contexts';
+import { extractTypedBarcode } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Button } from '@/ui/Button';
 import { NoResults } from '@/ui/NoResults';
 import { StatusMessage } from '@/ui/StatusMessage';
 
 import type { ListCriteria } from './useListCriteria';
-
-const TYPED_BARCODE_PATTERN = /^\d{8,}$/;
 
 interface NoMatchingProductsProps {
   criteria: ListCriteria;
@@ -27,10 +26,8 @@ export function NoMatchingProducts({ criteria, onClearFilters }: NoMatchingProdu
   const clearButton = <Button variant="text" label={t('stock.clearFilters')} onPress={onClearFilters} />;
 
   function addProduct() {
-    navigation.navigate(
-      'ProductForm',
-      TYPED_BARCODE_PATTERN.test(query) ? { barcode: query } : { name: query },
-    );
+    const barcode = extractTypedBarcode(query);
+    navigation.navigate('ProductForm', barcode === null ? { name: query } : { barcode });
   }
 
   if (query === '') {

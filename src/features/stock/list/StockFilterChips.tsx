@@ -9,22 +9,19 @@ import { STATUS_TONES } from '../useStatusLabels';
 import type { ListCriteria } from './useListCriteria';
 
 interface StockFilterChipsProps {
-  /** Shown until the counts of criteria.categoryId have loaded. */
-  catalogCounts: Record<StockFilter, number>;
   criteria: ListCriteria;
   onChange: (filter: StockFilter) => void;
 }
 
-export function StockFilterChips({ catalogCounts, criteria, onChange }: StockFilterChipsProps) {
+export function StockFilterChips({ criteria, onChange }: StockFilterChipsProps) {
   const { t, formatInteger } = useLocalization();
   const { categoryId } = criteria;
-  const { data: counts = catalogCounts } = useServiceQuery(
-    getStockFilterCounts,
-    categoryId ? { categoryId } : {},
-  );
+  const { data: counts } = useServiceQuery(getStockFilterCounts, categoryId ? { categoryId } : {});
 
   function describeFilter(filter: StockFilter) {
     const label = t(`stock.filters.${filter}`);
+    // The counts read the whole catalog, so the list does not wait for them.
+    if (!counts) return { label };
     const countText = formatInteger(counts[filter]);
     if (filter === 'all') return { label: `${label} ${countText}` };
     return counts[filter] === 0

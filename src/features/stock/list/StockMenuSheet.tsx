@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -19,6 +20,7 @@ const LINKS = [
   { route: 'Categories', icon: LayoutGrid, tone: 'purple', titleKey: 'stock.categories.title' },
   { route: 'Suppliers', icon: Truck, tone: 'blue', titleKey: 'stock.suppliers' },
   { route: 'Deliveries', icon: PackageCheck, tone: 'yellow', titleKey: 'purchasing.history.title' },
+  { route: 'ArchivedProducts', icon: ArchiveRestore, tone: 'neutral', titleKey: 'stock.archive.title' },
 ] as const;
 
 export function StockMenuSheet({ onClose }: { onClose: () => void }) {

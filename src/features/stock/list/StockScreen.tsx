@@ -6,13 +6,13 @@ import { useState } from 'react';
 import { AlertPermissionPrompt } from '@/components/alerts/AlertPermissionPrompt';
 import { useIsOwner } from '@/components/contexts';
 import { QueryView } from '@/components/data/QueryView';
-import { useServiceQuery } from '@/components/data/useServiceQuery';
+import { usePagedQuery } from '@/components/data/useServiceQuery';
 import type { ScreenProps } from '@/components/navigation/Routes';
 import { CategoryChips } from '@/components/product/CategoryChips';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useLocalization } from '@/i18n/useLocalization';
-import { getStockFilterCounts } from '@/services/stock/getStockFilterCounts';
+import { listProducts } from '@/services/catalog/listProducts';
 import { SearchField } from '@/ui/fields/SearchField';
 import { IconButton } from '@/ui/IconButton';
 
@@ -21,12 +21,12 @@ import { FindProductSheet } from './FindProductSheet';
 import { ProductList } from './ProductList';
 import { StockFilterChips } from './StockFilterChips';
 import { StockMenuSheet } from './StockMenuSheet';
-import { useListCriteria } from './useListCriteria';
+import { DEFAULT_CRITERIA, useListCriteria } from './useListCriteria';
 
 export function StockScreen({ navigation, route }: ScreenProps<'Stock'>) {
   const { t } = useLocalization();
   const isOwner = useIsOwner();
-  const catalogCounts = useServiceQuery(getStockFilterCounts, {});
+  const catalog = usePagedQuery(listProducts, DEFAULT_CRITERIA);
   const { criteria, updateCriteria } = useListCriteria(route.params);
   const [openSheet, setOpenSheet] = useState<'menu' | 'scanner' | null>(null);
   const openScanner = () => setOpenSheet('scanner');
@@ -48,9 +48,9 @@ export function StockScreen({ navigation, route }: ScreenProps<'Stock'>) {
 
   return (
     <Screen title={t('common.tabs.Stock')} headerKind="tab" actions={isOwner && ownerActions}>
-      <QueryView query={catalogCounts}>
-        {(counts) =>
-          counts.all === 0 ? (
+      <QueryView query={catalog}>
+        {(products) =>
+          products.length === 0 ? (
             <EmptyCatalog onScan={openScanner} />
           ) : (
             <>
@@ -61,11 +61,7 @@ export function StockScreen({ navigation, route }: ScreenProps<'Stock'>) {
                   onChange={(query) => updateCriteria({ query })}
                   trailing={scanButton}
                 />
-                <StockFilterChips
-                  catalogCounts={counts}
-                  criteria={criteria}
-                  onChange={(filter) => updateCriteria({ filter })}
-                />
+                <StockFilterChips criteria={criteria} onChange={(filter) => updateCriteria({ filter })} />
                 <CategoryChips
                   value={criteria.categoryId}
                   onChange={(categoryId) => updateCriteria({ categoryId })}

@@ -9,7 +9,7 @@ export interface ListCriteria {
   categoryId: string | null;
 }
 
-const DEFAULT_CRITERIA: ListCriteria = { query: '', filter: 'all', categoryId: null };
+export const DEFAULT_CRITERIA: ListCriteria = { query: '', filter: 'all', categoryId: null };
 
 /** Each navigation with routeParams selects their filter and clears the search and the category. */
 export function useListCriteria(routeParams: Routes['Stock']) {
