@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { useDependencies, useRestartApp } from '@/components/contexts';
@@ -7,10 +7,10 @@ import { useCommand } from '@/components/data/useCommand';
 import { useLocalization } from '@/i18n/useLocalization';
 import { writeLocalValue } from '@/services/localValues';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { layoutStyles } from '@/ui/layoutStyles';
 
 import { createDemoShop } from './demo/createDemoShop';
 import { DevMenu } from './DevMenu';
+import { DirectionRoot } from './DirectionRoot';
 import type { FakeBarcodeScanner } from './fakeBarcodeScanner';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -45,12 +45,11 @@ export function DevLayout({
   }, [barcodeScanner, dependencies, loadDemoShop, restartApp, setLocalValue]);
 
   return (
-    // react-native-web resolves start and end styles from the dir attribute, not from the direction style.
-    <View style={layoutStyles.fill} {...(IS_BROWSER && { dir: direction })}>
+    <DirectionRoot direction={direction}>
       {children}
       {!(IS_BROWSER && navigator.webdriver) && (
         <DevMenu barcodeScanner={barcodeScanner} onLoadDemoShop={loadDemoShop} />
       )}
-    </View>
+    </DirectionRoot>
   );
 }

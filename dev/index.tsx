@@ -1,12 +1,15 @@
 import { registerRootComponent } from 'expo';
+import { dir as getDirection } from 'i18next';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
+import { selectLanguage } from '@/domain/language';
 import { createExpoAdapters } from '@/platform/adapters/createExpoAdapters';
 
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { DevLayout } from './DevLayout';
+import { DirectionRoot } from './DirectionRoot';
 import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
 import { createFakeProEntitlement } from './fakeProEntitlement';
 import { intlDeviceLocale } from './intlDeviceLocale';
@@ -24,4 +27,11 @@ function Layout({ children }: { children: ReactNode }) {
   return <DevLayout barcodeScanner={barcodeScanner}>{children}</DevLayout>;
 }
 
-registerRootComponent(() => <App dependencies={dependencies} Layout={Layout} />);
+// The failure screens render outside Layout.
+const deviceDirection = getDirection(selectLanguage(intlDeviceLocale.getLanguageCodes()));
+
+registerRootComponent(() => (
+  <DirectionRoot direction={deviceDirection}>
+    <App dependencies={dependencies} Layout={Layout} />
+  </DirectionRoot>
+));

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { MILLISECONDS_PER_DAY } from '@/domain/calendarDate';
 
 import type { PreviewApp } from '../../browser/PreviewApp';
+import { restartWithFailingStatements } from '../restartWithFailingStatements';
 import type { Scenario } from '../Scenario';
 
 async function openBackupScreen(app: PreviewApp) {
@@ -12,19 +13,6 @@ async function openBackupScreen(app: PreviewApp) {
 
 function pickBackupFile(app: PreviewApp, buffer: Buffer) {
   return app.pickFile({ name: 'shop-backup.zip', buffer }, () => app.pressButton(app.t('backup.pickFile')));
-}
-
-/** Restarts the app on a connection that fails as SQLite does on a corrupt file. */
-function restartWithCorruptDatabase(app: PreviewApp) {
-  return app.page.evaluate(`{
-    const { sqliteDriver } = devControls.dependencies;
-    const { open } = sqliteDriver;
-    sqliteDriver.open = async (fileName) => {
-      sqliteDriver.open = open;
-      return { ...(await open(fileName)), query: () => Promise.reject(new Error('file is not a database')) };
-    };
-    devControls.restartApp();
-  }`);
 }
 
 export const scenarios: Scenario[] = [
@@ -68,7 +56,7 @@ export const scenarios: Scenario[] = [
       await app.getControl('button', app.t('backup.reminder.action')).scrollIntoViewIfNeeded();
       await captureScreen('reminder');
 
-      await restartWithCorruptDatabase(app);
+      await restartWithFailingStatements(app, /./, 'file is not a database');
       await captureScreen('startup-error');
       await app.pressButton(app.t('backup.recovery.otherSource'));
       await captureScreen('start-again');

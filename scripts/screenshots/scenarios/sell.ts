@@ -5,6 +5,7 @@ import type { Scenario } from '../Scenario';
 const OLIVE_OIL_BARCODE = createDemoBarcode(20);
 const MILK_BARCODE = createDemoBarcode(10);
 const LONG_NAME_BARCODE = createDemoBarcode(25);
+const SCALE_LABEL = '2800123003470';
 
 export const scenarios: Scenario[] = [
   {
@@ -18,6 +19,9 @@ export const scenarios: Scenario[] = [
       await app.pressButton(app.selectName('Apples|Elma|Manzanas|تفاح'));
       await app.typeOnKeypad('.65');
       await captureScreen('weight');
+      await app.typeText(t('common.scanner.keyboardScanner'), MILK_BARCODE);
+      await app.page.keyboard.press('Enter');
+      await captureScreen('scan-refused');
       await app.pressButton(new RegExp(`^${t('common.add')} ·`));
       await captureScreen('tiles');
       await app.pressButton(t('common.scanner.scan'));
@@ -97,8 +101,21 @@ export const scenarios: Scenario[] = [
       await captureScreen('scale-label-form');
       await app.pressButton(t('common.save'));
       await app.pressButton(t('sell.scale.testLabel'));
-      await app.scanCode('2800123003470');
+      await app.scanCode(SCALE_LABEL);
       await captureScreen('scale-labels');
+      await app.restart();
+      await app.typeText(t('sell.search'), SCALE_LABEL);
+      await app.pressButton(t('sell.createProduct'));
+      await app.typeText(
+        t('common.name'),
+        app.selectName('White cheese|Beyaz peynir|Queso fresco|جبنة بيضاء'),
+      );
+      await app.typeOnKeypad('9');
+      await captureScreen('scale-label-product');
+      await app.pressButton(t('common.save'));
+      await app.getControl('button', t('sell.charge')).waitFor();
+      await app.typeText(t('sell.search'), SCALE_LABEL);
+      await captureScreen('scale-label-typed');
     },
   },
 ];

@@ -84,6 +84,10 @@ export const scenarios: Scenario[] = [
       await app.scanCode(MILK_BARCODE);
       await app.page.getByText(app.t('stock.reasons.writeOff'), { exact: true }).waitFor();
       await captureScreen('archived');
+      await app.pressButton(app.t('common.back'));
+      await app.pressButton(app.t('common.more'));
+      await app.pressButton(app.t('stock.archive.title'));
+      await captureScreen('archive');
       await app.setLocalValue('isStaffModeActive', true);
       await app.restart();
       await app.openTab('Stock');
@@ -102,6 +106,10 @@ export const scenarios: Scenario[] = [
       await app.pressButton(app.t('common.more'));
       await app.pressButton(app.t('stock.categories.title'));
       await captureScreen('no-categories');
+      await app.pressButton(app.t('common.back'));
+      await app.pressButton(app.t('common.more'));
+      await app.pressButton(app.t('stock.archive.title'));
+      await captureScreen('empty-archive');
       await app.pressButton(app.t('common.back'));
       await app.pressButton(app.t('stock.empty.manual'));
       await app.pressButton(app.t('common.save'));
