@@ -27,20 +27,47 @@ async function createPhoneWithMilk(overrides = {}) {
   return { ...phone, productId: product.id };
 }
 
-async function openStock(phone) {
+async function openStockTab(phone) {
   await renderApp(phone);
   await openTab('Stock');
 }
 
-async function openMilk(overrides = {}) {
-  await openStock(await createPhoneWithMilk(overrides));
+async function openMilkDetail(overrides = {}) {
+  await openStockTab(await createPhoneWithMilk(overrides));
   await pressButton('Milk');
 }
 
+/** The expired batch would give the owner a "Discard batch" button. */
+async function openMilkDetailAsStaff() {
+  const phone = await createPhoneWithMilk({ batches: [{ expiryDate: '2027-01-10', quantity: 3000 }] });
+  await writeLocalValue(phone.context, IS_STAFF_MODE_ACTIVE, true);
+  await openStockTab(phone);
+  await pressButton('Milk');
+  await screen.findByLabelText('In stock: 10');
+}
+
+/** Milk stays active, and Bread, which has no barcode, is archived. */
+async function openDeletedProducts() {
+  const phone = await createPhoneWithMilk();
+  const bread = await createProduct(phone.context, { name: 'Bread', salePrice: 110 });
+  await archiveProduct(phone.context, { productId: bread.id });
+  await openStockTab(phone);
+  await pressButton('More');
+  await pressButton('Deleted products');
+  await screen.findByRole('heading', { name: 'Deleted products' });
+}
+
+async function adjustStock(reason, fieldLabel, quantityText) {
+  await pressButton('Adjust stock');
+  await selectOption(reason);
+  await fillNumberField(fieldLabel, quantityText);
+  await pressButton('Save');
+}
+
 describe('scanning in the list', () => {
-  test('opens a new product for an unknown barcode', async () => {
+  test('prefills the product form with an unknown barcode', async () => {
     const phone = await createTestPhone();
-    await openStock(phone);
+    await openStockTab(phone);
 
     await pressButton('Scan');
     await scanCode(phone, BARCODE);
@@ -48,10 +75,10 @@ describe('scanning in the list', () => {
     expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue(BARCODE);
   });
 
-  test('offers to reactivate an archived product', async () => {
+  test('reactivates a scanned archived product', async () => {
     const phone = await createPhoneWithMilk();
     await archiveProduct(phone.context, { productId: phone.productId });
-    await openStock(phone);
+    await openStockTab(phone);
 
     await pressButton('Scan');
     await scanCode(phone, BARCODE);
@@ -63,7 +90,7 @@ describe('scanning in the list', () => {
 
 describe('the product form', () => {
   test('names the product that has the barcode, and keeps the input', async () => {
-    await openStock(await createPhoneWithMilk());
+    await openStockTab(await createPhoneWithMilk());
     await pressButton('Add product');
 
     await typeText('Name', 'Cream');
@@ -76,7 +103,7 @@ describe('the product form', () => {
   });
 
   test('shows the margin while a price is typed', async () => {
-    await openMilk();
+    await openMilkDetail();
     await pressButton('Edit');
 
     await pressButton('Sale price');
@@ -86,7 +113,7 @@ describe('the product form', () => {
   });
 
   test('adds a pack barcode', async () => {
-    await openMilk();
+    await openMilkDetail();
     await pressButton('Edit');
 
     await pressButton('Add a barcode or pack');
@@ -100,7 +127,7 @@ describe('the product form', () => {
   });
 
   test('creates and selects a category', async () => {
-    await openMilk();
+    await openMilkDetail();
     await pressButton('Edit');
 
     await pressButton('Category');
@@ -114,7 +141,7 @@ describe('the product form', () => {
   });
 
   test('returns to the list after a deletion', async () => {
-    await openMilk();
+    await openMilkDetail();
     await pressButton('Edit');
 
     await pressButton('Delete product');
@@ -125,30 +152,34 @@ describe('the product form', () => {
 });
 
 describe('product detail', () => {
-  test.each([
+  describe.each([
     ['Received', 'Quantity received', 14],
     ['Damaged', 'Quantity damaged', 6],
     ['Count correction', 'Quantity counted', 4],
-  ])(
-    'shows an adjustment for the reason %s, and so does the list',
-    async (reason, fieldLabel, expectedQuantity) => {
-      await openMilk();
+  ])('after an adjustment for the reason %s', (reason, fieldLabel, expectedQuantity) => {
+    test('shows the new quantity', async () => {
+      await openMilkDetail();
 
-      await pressButton('Adjust stock');
-      await selectOption(reason);
-      await fillNumberField(fieldLabel, '4');
-      await pressButton('Save');
+      await adjustStock(reason, fieldLabel, '4');
 
       expect(await screen.findByLabelText(`In stock: ${expectedQuantity}`)).toBeOnTheScreen();
+    });
+
+    test('returns to a list that shows the new quantity', async () => {
+      await openMilkDetail();
+      await adjustStock(reason, fieldLabel, '4');
+      await screen.findByLabelText(`In stock: ${expectedQuantity}`);
+
       await pressButton('Back');
+
       expect(
         await screen.findByRole('button', { name: `Milk, €1.20, ${expectedQuantity}` }),
       ).toBeOnTheScreen();
-    },
-  );
+    });
+  });
 
   test('discards an expired batch with one press', async () => {
-    await openMilk({ batches: [{ expiryDate: '2027-01-10', quantity: 3000 }] });
+    await openMilkDetail({ batches: [{ expiryDate: '2027-01-10', quantity: 3000 }] });
 
     await pressButton('Discard batch');
 
@@ -156,7 +187,7 @@ describe('product detail', () => {
   });
 
   test('lists a price change', async () => {
-    await openMilk();
+    await openMilkDetail();
     await pressButton('Edit');
     await fillNumberField('Sale price', '2');
     await pressButton('Save');
@@ -165,24 +196,53 @@ describe('product detail', () => {
 
     expect(await screen.findByText('was €1.20')).toBeOnTheScreen();
   });
+});
 
-  test('shows the staff role no cost and no editing control', async () => {
-    const phone = await createPhoneWithMilk({ batches: [{ expiryDate: '2027-01-10', quantity: 3000 }] });
-    await writeLocalValue(phone.context, IS_STAFF_MODE_ACTIVE, true);
-    await openStock(phone);
+describe('product detail for the staff role', () => {
+  test('shows the sale price', async () => {
+    await openMilkDetailAsStaff();
 
-    await pressButton('Milk');
+    expect(screen.getByLabelText('Price: €1.20')).toBeOnTheScreen();
+  });
 
-    expect(await screen.findByLabelText('Price: €1.20')).toBeOnTheScreen();
+  test('shows no cost or margin', async () => {
+    await openMilkDetailAsStaff();
+
     expect(screen.queryByText(/cost|margin/i)).toBeNull();
+  });
+
+  test('shows no editing control', async () => {
+    await openMilkDetailAsStaff();
+
     expect(screen.queryByRole('button', { name: /Edit|Adjust stock|Discard batch/ })).toBeNull();
+  });
+});
+
+describe('the deleted products screen', () => {
+  test('lists an archived product that has no barcode', async () => {
+    await openDeletedProducts();
+
+    expect(await screen.findByRole('button', { name: 'Bread' })).toBeOnTheScreen();
+  });
+
+  test('returns a reactivated product to the stock list', async () => {
+    await openDeletedProducts();
+
+    await pressButton('Bread');
+    await pressButton('Reactivate product');
+    await screen.findByRole('button', { name: 'Adjust stock' });
+    await pressButton('Back');
+    await screen.findByText('No deleted products');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Bread, €1\.10/ })).toBeOnTheScreen();
   });
 });
 
 test('reorders categories', async () => {
   const phone = await createPhoneWithMilk();
   for (const name of ['Bakery', 'Dairy']) await createCategory(phone.context, { name });
-  await openStock(phone);
+  await openStockTab(phone);
   await pressButton('More');
   await pressButton('Categories');
 
