@@ -19,15 +19,18 @@ async function openBackupScreen(phone) {
 test.each([
   ['Yes', 'Today'],
   ['No', 'None yet'],
-])('after the answer %p to the saved question, the last backup reads %p', async (answer, expectedAge) => {
-  await openBackupScreen(await createTestPhone());
+])(
+  'after the answer %p to whether the file was saved, shows the last backup as %p',
+  async (answer, expectedAge) => {
+    await openBackupScreen(await createTestPhone());
 
-  await pressButton('Back up now');
-  await pressButton(answer);
+    await pressButton('Back up now');
+    await pressButton(answer);
 
-  await screen.findByRole('button', { name: 'Back up now' });
-  expect(await screen.findByLabelText(`Last backup: ${expectedAge}`)).toBeOnTheScreen();
-});
+    await screen.findByRole('button', { name: 'Back up now' });
+    expect(await screen.findByLabelText(`Last backup: ${expectedAge}`)).toBeOnTheScreen();
+  },
+);
 
 test('shows the cause when the share sheet fails', async () => {
   const phone = await createTestPhone();
@@ -88,6 +91,17 @@ test('warns of newer sales before a restore', async () => {
   expect(await screen.findByText('1 newer sale on this phone would be lost.')).toBeOnTheScreen();
 });
 
+test('confirms a restore with a toast', async () => {
+  const phone = await createTradingPhone();
+  phone.dependencies.documentPicker.pickFile.mockResolvedValue(await createBackup(phone));
+  await openBackupScreen(phone);
+
+  await pressButton('Pick backup file');
+  await pressButton('Replace my data');
+
+  expect(await screen.findByRole('alert', { name: 'Your data is restored' })).toBeOnTheScreen();
+});
+
 test('explains why a file cannot be restored', async () => {
   const phone = await createTestPhone();
   const file = await replaceContent(await createBackup(phone), Buffer.from('%PDF'));
@@ -99,7 +113,7 @@ test('explains why a file cannot be restored', async () => {
   expect(await screen.findByText('This file is not a backup from this app.')).toBeOnTheScreen();
 });
 
-test('goes back to the safety copy', async () => {
+test('restores the safety copy', async () => {
   const phone = await createTradingPhone();
   const file = await createBackup(phone);
   await sellAmount(phone.context, 500);
