@@ -27,6 +27,25 @@ async function openReports(reportTitle?: string) {
   if (reportTitle) await pressButton(reportTitle);
 }
 
+async function sortProductsByProfit() {
+  await openReports('Product sales');
+  await selectOption('Profit');
+  await pressButton('Sort by Profit');
+}
+
+async function expandCategory() {
+  await openReports('Product sales');
+  await pressButton('By category');
+  await pressButton('No category');
+}
+
+/** FlashList recycles its cells, so their index prop gives the row order and the element tree does not. */
+function getRowIndex(productName: string) {
+  let element = screen.getByText(productName);
+  while (element.props.index === undefined) element = element.parent;
+  return element.props.index;
+}
+
 test('compares the sales of the selected period with the previous one', async () => {
   await openReports();
 
@@ -64,26 +83,36 @@ test('opens the upgrade sheet for a Pro report on the free tier', async () => {
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
 });
 
-test('sorts products by a figure', async () => {
-  await openReports('Product sales');
-  await selectOption('Profit');
+test('sorts in descending order on the first press of a figure heading', async () => {
+  await sortProductsByProfit();
+
+  await waitFor(() => expect(getRowIndex('Oil')).toBeLessThan(getRowIndex('Çay')));
+});
+
+test('sorts in ascending order on the second press of a figure heading', async () => {
+  await sortProductsByProfit();
+  await screen.findAllByText('Profit ↓');
 
   await pressButton('Sort by Profit');
 
-  // The list recycles its cells, so their order is in their index and not in the tree.
-  const getCellIndex = (element) => element.props.index ?? getCellIndex(element.parent);
-  await waitFor(() =>
-    expect(getCellIndex(screen.getByText('Oil'))).toBeLessThan(getCellIndex(screen.getByText('Çay'))),
-  );
+  await screen.findAllByText('Profit ↑');
+  await waitFor(() => expect(getRowIndex('Çay')).toBeLessThan(getRowIndex('Oil')));
 });
 
 test('expands a category to its products', async () => {
-  await openReports('Product sales');
-  await pressButton('By category');
+  await expandCategory();
+
+  expect(await screen.findByRole('button', { name: 'Oil, Quantity: 1, Sales: €10.00' })).toBeOnTheScreen();
+});
+
+test('collapses an expanded category', async () => {
+  await expandCategory();
+  await screen.findByRole('button', { name: /^No category/, expanded: true });
 
   await pressButton('No category');
 
-  expect(await screen.findByRole('button', { name: 'Oil, Quantity: 1, Sales: €10.00' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^No category/, expanded: false })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Oil/ })).toBeNull();
 });
 
 test('opens the end-of-day report from a day of the summary', async () => {
