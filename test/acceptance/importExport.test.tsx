@@ -71,10 +71,15 @@ test('offers a choice of encoding for a file that is not UTF-8', async () => {
   expect(await screen.findByText('Çay 1 kg')).toBeOnTheScreen();
 });
 
-test('requires an answer before importing an ambiguous number', async () => {
+test('disables the import while the decimal separator is ambiguous', async () => {
+  await openProductFile(await createTestPhone(), 'name;price\nTea;1.250');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeDisabled();
+});
+
+test('imports an ambiguous number with the selected decimal separator', async () => {
   const phone = await createTestPhone();
   await openProductFile(phone, 'name;price\nTea;1.250');
-  expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeDisabled();
 
   await selectOption('Decimal comma');
 

@@ -102,32 +102,62 @@ async function completeSync(owner: AppInstance, staff: AppInstance, transferData
   await staff.pressControl('Next: receive');
   await transferData(owner, staff);
   await owner.pressControl('Finish');
+  await staff.view.findByRole('button', { name: 'Done' });
 }
 
-test.each([
-  ['QR', transferByQr],
-  ['file', transferAsFile],
-])('two phones complete an invitation and a sync by %s', async (_, transferData) => {
+/** Renders an owner's phone with one product and one debtor, and invites a staff phone. */
+async function renderJoinedApps(transferData: typeof transferByQr) {
   const ownerPhone = await createTestPhone();
-  const product = await createProduct(ownerPhone.context, { name: 'Milk', salePrice: 200, quantity: 10_000 });
-  const customer = await createCustomer(ownerPhone.context, { name: 'Customer A', openingBalance: 2000 });
+  const ownerContext = ownerPhone.context;
+  const product = await createProduct(ownerContext, { name: 'Milk', salePrice: 200, quantity: 10_000 });
+  const customer = await createCustomer(ownerContext, { name: 'Customer A', openingBalance: 2000 });
   const joiningPhone = await createEmptyPhone();
   const { owner, staff } = await renderTwoApps(ownerPhone, joiningPhone);
-
   await completeInvitation(owner, staff, transferData);
   const { context: staffContext } = await restartPhone(joiningPhone);
+  return { owner, staff, ownerContext, staffContext, product, customer };
+}
+
+/** Syncs a shift, two sales and a payment from the staff phone, and a price change from the owner's. */
+async function renderSyncedApps(transferData: typeof transferByQr) {
+  const apps = await renderJoinedApps(transferData);
+  const { owner, staff, ownerContext, staffContext, product, customer } = apps;
   await openShift(staffContext, { openingFloat: 0 });
   await sellProduct(staffContext, product);
   await sellProduct(staffContext, product);
   await recordCustomerPayment(staffContext, { customerId: customer.id, amount: 500, method: 'cash' });
-  await updateProduct(ownerPhone.context, { productId: product.id, salePrice: 250 });
+  await updateProduct(ownerContext, { productId: product.id, salePrice: 250 });
   await completeSync(owner, staff, transferData);
+  return apps;
+}
 
-  expect(await owner.view.findByText('2 sales, 1 payment, 1 shift')).toBeOnTheScreen();
-  expect(await staff.view.findByText('1 product update')).toBeOnTheScreen();
-  expect(await getProductSummary(staffContext, { productId: product.id })).toMatchObject({
-    salePrice: 250,
-    quantity: 8000,
+describe.each([
+  ['QR', transferByQr],
+  ['file', transferAsFile],
+])('transfer by %s', (_transportName, transferData) => {
+  test("an invitation copies the owner's catalog to the staff phone", async () => {
+    const { staffContext, product } = await renderJoinedApps(transferData);
+
+    expect(await getProductSummary(staffContext, { productId: product.id })).toMatchObject({
+      salePrice: 200,
+      quantity: 10_000,
+    });
   });
-  expect(await dumpSharedRows(staffContext)).toEqual(await dumpSharedRows(ownerPhone.context));
+
+  test('a sync shows on each phone the changes that it received', async () => {
+    const { owner, staff } = await renderSyncedApps(transferData);
+
+    expect(await owner.view.findByText('2 sales, 1 payment, 1 shift')).toBeOnTheScreen();
+    expect(await staff.view.findByText('1 product update')).toBeOnTheScreen();
+  });
+
+  test('a sync gives both phones the same merged rows', async () => {
+    const { ownerContext, staffContext, product } = await renderSyncedApps(transferData);
+
+    expect(await getProductSummary(staffContext, { productId: product.id })).toMatchObject({
+      salePrice: 250,
+      quantity: 8000,
+    });
+    expect(await dumpSharedRows(staffContext)).toEqual(await dumpSharedRows(ownerContext));
+  });
 });

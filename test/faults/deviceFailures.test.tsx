@@ -39,6 +39,13 @@ async function openReceipt() {
   return phone.dependencies;
 }
 
+async function renderWithCameraFailure() {
+  const { dependencies } = await renderRegister();
+  await pressButton('Scan barcode');
+  await screen.findByRole('img', { name: 'Camera' });
+  await act(async () => dependencies.barcodeScanner.simulateFailure(FAILURE.message));
+}
+
 test('a full disk during a sale records nothing and keeps the cart', async () => {
   const { context } = await renderWithFullDisk();
 
@@ -57,7 +64,7 @@ test('the sale succeeds once storage is freed', async () => {
   expect(await screen.findByText('€1.19 paid in cash')).toBeOnTheScreen();
 });
 
-test('a render error shows the recovery screen and keeps the cart', async () => {
+test('a retry after a render error keeps the cart', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   await renderRegister(({ dependencies }) => {
     dependencies.barcodeScanner.CameraPreview = () => {
@@ -74,12 +81,14 @@ test('a render error shows the recovery screen and keeps the cart', async () => 
   consoleError.mockRestore();
 });
 
-test('a camera failure shows its cause, and a retry opens the camera', async () => {
-  const { dependencies } = await renderRegister();
-  await pressButton('Scan barcode');
-  await screen.findByRole('img', { name: 'Camera' });
-  await act(async () => dependencies.barcodeScanner.simulateFailure(FAILURE.message));
+test('a camera failure shows its cause', async () => {
+  await renderWithCameraFailure();
+
   await expectCauseToBeShown();
+});
+
+test('a retry after a camera failure opens the camera', async () => {
+  await renderWithCameraFailure();
 
   await pressButton('Try again');
 

@@ -39,11 +39,15 @@ beforeAll(async () => {
   allDocuments = await loadDocuments(context);
 });
 
+async function sumDocumentList(range, listName) {
+  return sumBy(await listDocumentAmounts(context, range, listName), (row) => row.amount);
+}
+
 describe.each([
   ['a few days', { startDate: '2027-01-20', endDate: '2027-01-24' }],
   ['a whole month', { startDate: '2027-02-01', endDate: '2027-02-28' }],
   ['a month between two partial months', { startDate: '2027-01-25', endDate: '2027-03-05' }],
-])('equality with a recomputation from the documents of %s', (_description, range) => {
+])('compared with the documents of %s', (_description, range) => {
   let earlierDocuments;
   let documents;
   let salesByDate;
@@ -58,15 +62,16 @@ describe.each([
     );
   });
 
-  test('the bars of the overview chart', async () => {
+  test('the overview chart has the sales of each day', async () => {
     const { chart } = await getSalesOverview(context, { period: range });
 
     const getDayTotal = (date) =>
       recomputeSales(documents.filter((document) => document.businessDate === date)).totalSales;
     expect(chart.bars.map((bar) => bar.totalSales)).toEqual(chart.bars.map((bar) => getDayTotal(bar.start)));
+    expect(sumBy(chart.bars, (bar) => bar.totalSales)).toBe(recomputeSales(documents).totalSales);
   });
 
-  test('the daily summary', async () => {
+  test('the daily summary has the totals of each day', async () => {
     const expectedDays = salesByDate.map(([businessDate, sales]) => ({
       businessDate,
       ...recomputeSales(sales),
@@ -76,14 +81,14 @@ describe.each([
     expect(await getDailySummary(context, range)).toEqual(expectedDays);
   });
 
-  test('the end-of-day totals', async () => {
+  test('the end-of-day report has the same totals', async () => {
     expect(await getEndOfDay(context, range)).toMatchObject({
       sales: recomputeSales(documents),
       vatRates: recomputeOutputVatRates(documents),
     });
   });
 
-  test('the end-of-day shifts', async () => {
+  test('the end-of-day report lists every shift', async () => {
     const expectedShifts = uniq(documents.flatMap((document) => document.shiftId ?? [])).map((id) => {
       const [close] = allDocuments
         .filter(({ shiftId }) => shiftId === id)
@@ -96,24 +101,36 @@ describe.each([
     expect((await getEndOfDay(context, range)).shifts).toMatchObject(expectedShifts);
   });
 
-  test('the end-of-day document lists', async () => {
-    const sumList = async (listName) =>
-      sumBy(await listDocumentAmounts(context, range, listName), (row) => row.amount);
+  test('the end-of-day cash movements sum to the cash posted outside sales, debts and shifts', async () => {
     const counterTypes = [...SALE_TYPES, ...DEBT_PAYMENT_TYPES, 'shiftOpen', 'shiftClose'];
     const otherDocuments = documents.filter((document) => !counterTypes.includes(document.type));
 
-    expect(await sumList('cashMovements')).toBe(sumAccounts(otherDocuments, 'cash'));
-    expect(await sumList('debtsGiven')).toBe(
-      sumAccounts(filterByType(documents, ...SALE_TYPES), 'receivables'),
-    );
-    expect(await sumList('debtsCollected')).toBe(
-      0 - sumAccounts(filterByType(documents, ...DEBT_PAYMENT_TYPES), 'receivables'),
-    );
-    expect(await sumList('refunds')).toBe(recomputeSales(documents).refundAmount);
-    expect(await sumList('voids')).toBe(0 - recomputeSales(filterByType(documents, 'void')).totalSales);
+    expect(await sumDocumentList(range, 'cashMovements')).toBe(sumAccounts(otherDocuments, 'cash'));
   });
 
-  test('the product sales', async () => {
+  test('the end-of-day debts given sum to the receivables of sales', async () => {
+    const expectedAmount = sumAccounts(filterByType(documents, ...SALE_TYPES), 'receivables');
+
+    expect(await sumDocumentList(range, 'debtsGiven')).toBe(expectedAmount);
+  });
+
+  test('the end-of-day debts collected sum to the receivables of debt payments', async () => {
+    const expectedAmount = 0 - sumAccounts(filterByType(documents, ...DEBT_PAYMENT_TYPES), 'receivables');
+
+    expect(await sumDocumentList(range, 'debtsCollected')).toBe(expectedAmount);
+  });
+
+  test('the end-of-day refunds sum to the refunded lines', async () => {
+    expect(await sumDocumentList(range, 'refunds')).toBe(recomputeSales(documents).refundAmount);
+  });
+
+  test('the end-of-day voids sum to the voided lines', async () => {
+    const expectedAmount = 0 - recomputeSales(filterByType(documents, 'void')).totalSales;
+
+    expect(await sumDocumentList(range, 'voids')).toBe(expectedAmount);
+  });
+
+  test('the product sales equal the sale lines of each product', async () => {
     const products = await getProductSales(context, range);
 
     const rows = products.map(({ productId, quantity, totalSales, profit }) => [
@@ -132,7 +149,7 @@ describe.each([
     );
   });
 
-  test('the VAT report', async () => {
+  test('the VAT report equals the sale and delivery lines of each rate', async () => {
     expect(await getVatSummary(context, range)).toMatchObject({
       outputRates: recomputeOutputVatRates(documents),
       inputRates: recomputeVatRates(documents.flatMap((document) => document.deliveryLines)),
@@ -143,7 +160,7 @@ describe.each([
     });
   });
 
-  test('the trial balance', async () => {
+  test('the trial balance equals the entries of each account', async () => {
     const expectedRows = ACCOUNTS.map((account) => ({
       account,
       openingBalance: sumAccounts(earlierDocuments, account),
@@ -155,7 +172,7 @@ describe.each([
     expect(await getTrialBalance(context, range)).toEqual(expectedRows);
   });
 
-  test('the pages of every ledger account', async () => {
+  test('the pages of each ledger account list every entry with its running balance', async () => {
     for (const account of ACCOUNTS) {
       const entries = [];
       let cursor = null;
@@ -174,7 +191,7 @@ describe.each([
     }
   });
 
-  test('the net profit, which is the change in the balance sheet accounts', async () => {
+  test('the net profit equals the change in the balance sheet accounts', async () => {
     const balanceSheetAccounts = ACCOUNTS.slice(0, ACCOUNTS.indexOf('sales'));
 
     const { netProfit } = await getProfitAndLoss(context, range);
@@ -182,7 +199,7 @@ describe.each([
     expect(netProfit).toBe(sumAccounts(documents, ...balanceSheetAccounts));
   });
 
-  test('the stock value at the end', async () => {
+  test('the stock value on endDate equals the movements of each product', async () => {
     const products = await getStockValue(context, { date: range.endDate });
 
     const rows = products.map(({ productId, quantity, stockValue }) => [productId, { quantity, stockValue }]);

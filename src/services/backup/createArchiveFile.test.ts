@@ -16,13 +16,32 @@ import { createEntities } from '../writePath/writeEntities';
 
 const OWNER_BACKUP = { staffDeviceId: null };
 
-test('writes a manifest and one JSON file per table, without derived or local tables', async () => {
+/** Returns a backup whose 3,000 suppliers exceed the size limit of one table file. */
+async function createLargeBackup() {
+  const phone = await createTestPhone();
+  const suppliers = Array.from({ length: 3000 }, (_, index) => ({
+    id: phone.context.generateId(),
+    name: `Supplier ${index}`,
+    phone: '',
+    note: 'ş'.repeat(250),
+    isArchived: 0,
+  }));
+  await runInTransaction(phone.context, (transaction) => createEntities(transaction, 'supplier', suppliers));
+  return createBackup(phone);
+}
+
+test('writes one JSON file per table, then the manifest', async () => {
   const { zip } = await unzipBackup(await createBackup(await createTradingPhone()));
 
   expect(Object.keys(zip.files)).toEqual([
     ...ARCHIVE_TABLES.map((table) => `${table}.json`),
     'manifest.json',
   ]);
+});
+
+test('omits derived and device-local tables', async () => {
+  const { zip } = await unzipBackup(await createBackup(await createTradingPhone()));
+
   expect(zip.file(/stockLevel|localValue/)).toEqual([]);
 });
 
@@ -40,25 +59,18 @@ test('returns the size of the file', async () => {
   expect(file.byteCount).toBe((await stat(file.uri)).size);
 });
 
-test('splits a large table into files that restore completely', async () => {
-  const phone = await createTestPhone();
-  const suppliers = Array.from({ length: 3000 }, (_, index) => ({
-    id: phone.context.generateId(),
-    name: `Supplier ${index}`,
-    phone: '',
-    note: 'ş'.repeat(250),
-    isArchived: 0,
-  }));
-  await runInTransaction(phone.context, (transaction) => createEntities(transaction, 'supplier', suppliers));
+test('splits a large table into several files', async () => {
+  const { manifest } = await unzipBackup(await createLargeBackup());
 
-  const file = await createBackup(phone);
-  const { context } = await restoreBackup(await createEmptyPhone(), { file });
-
-  const { manifest } = await unzipBackup(file);
   expect(manifest.tables.supplier.files.map(({ name }) => name)).toEqual([
     'supplier.json',
     'supplier.2.json',
   ]);
+});
+
+test('restores every row of a table that is split into several files', async () => {
+  const { context } = await restoreBackup(await createEmptyPhone(), { file: await createLargeBackup() });
+
   expect(await countRecords(context.database)).toMatchObject({ supplier: 3000 });
 });
 

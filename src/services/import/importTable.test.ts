@@ -13,27 +13,52 @@ import { verifyIntegrity } from '../ledger/verifyIntegrity';
 import { writeLocalValue } from '../localValues';
 import { IS_STAFF_MODE_ACTIVE } from '../session/role';
 
+const OPENING_STOCK_CSV = 'name,cost,price,quantity\nMilk,0.80,1.19,12\nOlives,4.00,7.50,-1.25';
+
 function createProductCsv(rowCount) {
   return ['name,price,quantity', ...range(rowCount).map((index) => `Product ${index},1.50,3`)].join('\n');
+}
+
+async function listImportStatements(rowCount) {
+  const context = await createTestContext({ isPro: true });
+  context.executedStatements.length = 0;
+  await importFile(context, createProductCsv(rowCount));
+  return context.executedStatements;
+}
+
+/** Imports 102 rows on the free tier. The last row matches the only existing product. */
+async function importPastProductLimit() {
+  const context = await createTestContext();
+  await importFile(context, 'name,price\nProduct 101,1');
+  return importFile(context, createProductCsv(102));
 }
 
 test('posts imported stock against opening equity', async () => {
   const context = await createTestContext();
 
-  await importFile(context, 'name,cost,price,quantity\nMilk,0.80,1.19,12\nOlives,4.00,7.50,-1.25');
+  await importFile(context, OPENING_STOCK_CSV);
 
   expect(await getAccountBalances(context)).toEqual({ inventory: 460, openingEquity: -460 });
+});
+
+test('keeps every invariant after importing stock', async () => {
+  const context = await createTestContext();
+
+  await importFile(context, OPENING_STOCK_CSV);
+
   expect(await verifyIntegrity(context)).toEqual([]);
 });
 
-test('imports 1,000 rows with one commit and under 100 statements', async () => {
-  const context = await createTestContext({ isPro: true });
-  context.executedStatements.length = 0;
+test('imports 1,000 rows with one commit', async () => {
+  const statements = await listImportStatements(1000);
 
-  await importFile(context, createProductCsv(1000));
+  expect(statements.filter((statement) => statement === 'commit')).toHaveLength(1);
+});
 
-  expect(context.executedStatements.filter((statement) => statement === 'commit')).toHaveLength(1);
-  expect(context.executedStatements.length).toBeLessThan(100);
+test('imports 1,000 rows with fewer than 100 statements', async () => {
+  const statements = await listImportStatements(1000);
+
+  expect(statements.length).toBeLessThan(100);
 });
 
 test('a cancellation rolls back the rows already saved', async () => {
@@ -50,18 +75,18 @@ test('a cancellation rolls back the rows already saved', async () => {
   expect((await listProducts(context, {})).rows).toEqual([]);
 });
 
-test('the free tier skips new products past its limit and still updates existing ones', async () => {
-  const context = await createTestContext();
-  await importFile(context, 'name,price\nProduct 101,1');
-
-  expect(await importFile(context, createProductCsv(102))).toMatchObject({
+test('the free tier skips new products past its limit', async () => {
+  expect(await importPastProductLimit()).toMatchObject({
     createdCount: 99,
-    updatedCount: 1,
     skippedRows: [
       { rowNumber: 101, reason: 'productLimitReached' },
       { rowNumber: 102, reason: 'productLimitReached' },
     ],
   });
+});
+
+test('the free tier updates an existing product after reaching its limit', async () => {
+  expect(await importPastProductLimit()).toMatchObject({ updatedCount: 1 });
 });
 
 test('rejects a file with an unanswered question', async () => {

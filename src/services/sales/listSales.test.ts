@@ -43,11 +43,17 @@ test('shows a void only as the status of its sale', async () => {
   expect((await listSales(context, {})).rows).toMatchObject([{ type: 'sale', reversalStatus: 'voided' }]);
 });
 
-test('returns the day total to the owner only', async () => {
+test('returns the day total to the owner', async () => {
   const context = await createShiftContext();
   await sellAmount(context, 500);
 
   expect((await listSales(context, {})).rows).toMatchObject([{ dayTotal: 500 }]);
+});
+
+test('returns no day total to a staff phone', async () => {
+  const context = await createShiftContext();
+  await sellAmount(context, 500);
+
   expect((await listSales(await addStaffDevice(context), {})).rows).toMatchObject([{ dayTotal: null }]);
 });
 

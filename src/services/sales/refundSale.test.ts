@@ -27,6 +27,13 @@ function sellLine(context, line, total) {
   });
 }
 
+/** Sells three units for 10.00 and records one refund per unit. */
+async function refundEachUnit(context) {
+  const sale = await sellLine(context, { quantity: 3000, unitPrice: 400, lineDiscount: 200 }, 1000);
+  const refunds = await Promise.all([1, 2, 3].map(() => refundFirstLine(context, sale)));
+  return { sale, refunds };
+}
+
 test('refunds the discounted price', async () => {
   const context = await createShiftContext();
   const sale = await sellLine(context, { quantity: 1000, unitPrice: 11250, lineDiscount: 445 }, 10805);
@@ -34,13 +41,16 @@ test('refunds the discounted price', async () => {
   expect(await refundFirstLine(context, sale)).toMatchObject({ total: -10805 });
 });
 
-test('splits 10.00 over three single refunds and rejects a fourth', async () => {
-  const context = await createShiftContext();
-  const sale = await sellLine(context, { quantity: 3000, unitPrice: 400, lineDiscount: 200 }, 1000);
-
-  const refunds = await Promise.all([1, 2, 3].map(() => refundFirstLine(context, sale)));
+test('splits 10.00 over three refunds of one unit', async () => {
+  const { refunds } = await refundEachUnit(await createShiftContext());
 
   expect(refunds.map((refund) => refund.total)).toEqual([-333, -334, -333]);
+});
+
+test('rejects a refund after every unit is refunded', async () => {
+  const context = await createShiftContext();
+  const { sale } = await refundEachUnit(context);
+
   await expect(refundFirstLine(context, sale)).rejects.toMatchObject({ code: 'refundExceedsSale' });
 });
 

@@ -1,5 +1,6 @@
 import { createShiftContext } from '@test/support/createShiftContext';
 import { getDocumentPosting } from '@test/support/getDocumentPosting';
+import { getStockState } from '@test/support/getStockState';
 import { refundFirstLine } from '@test/support/refundFirstLine';
 import { sellProduct } from '@test/support/sellProduct';
 
@@ -8,7 +9,6 @@ import { archiveProduct } from '../catalog/archiveProduct';
 import { createProduct } from '../catalog/createProduct';
 import { createCustomer } from '../customers/createCustomer';
 import { verifyIntegrity } from '../ledger/verifyIntegrity';
-import { StockMovementBuilder } from '../stock/StockMovementBuilder';
 
 const MILK = { name: 'Milk', salePrice: 4250, costPrice: 3300, vatRateBasisPoints: 100, quantity: 10_000 };
 const DETERGENT = {
@@ -19,13 +19,7 @@ const DETERGENT = {
   quantity: 6000,
 };
 
-async function getStockState(context, product) {
-  const stock = await StockMovementBuilder.load(context, [product.id]);
-  return stock.getProductStock(product.id).state;
-}
-
-test('posts a restocked refund of a discounted line to the customer account', async () => {
-  const context = await createShiftContext();
+async function recordRestockedRefund(context) {
   const detergent = await createProduct(context, DETERGENT);
   const milk = await createProduct(context, MILK);
   const customer = await createCustomer(context, { name: 'Customer A' });
@@ -39,8 +33,18 @@ test('posts a restocked refund of a discounted line to the customer account', as
     payments: [{ method: 'card', amount: 50000 }],
     customerId: customer.id,
   });
+  return refundFirstLine(context, sale, { method: 'credit' });
+}
 
-  const { documentId } = await refundFirstLine(context, sale, { method: 'credit' });
+async function recordUnrestockedRefund(context) {
+  const sale = await sellProduct(context, await createProduct(context, MILK), { quantity: 2000 });
+  return refundFirstLine(context, sale, { isRestocked: false });
+}
+
+test('posts a restocked refund of a discounted line to the customer account', async () => {
+  const context = await createShiftContext();
+
+  const { documentId } = await recordRestockedRefund(context);
 
   expect(await getDocumentPosting(context, documentId)).toEqual({
     salesReturns: 15597,
@@ -49,14 +53,12 @@ test('posts a restocked refund of a discounted line to the customer account', as
     receivables: -18717,
     cogs: -12000,
   });
-  expect(await verifyIntegrity(context)).toEqual([]);
 });
 
 test('posts the cost of goods that are not restocked to inventoryLoss', async () => {
   const context = await createShiftContext();
-  const sale = await sellProduct(context, await createProduct(context, MILK), { quantity: 2000 });
 
-  const { documentId } = await refundFirstLine(context, sale, { isRestocked: false });
+  const { documentId } = await recordUnrestockedRefund(context);
 
   expect(await getDocumentPosting(context, documentId)).toEqual({
     salesReturns: 4208,
@@ -65,6 +67,16 @@ test('posts the cost of goods that are not restocked to inventoryLoss', async ()
     cash: -4250,
     cogs: -3300,
   });
+});
+
+test.each([
+  ['with', recordRestockedRefund],
+  ['without', recordUnrestockedRefund],
+])('keeps every invariant after a refund %s restocking', async (_description, recordRefund) => {
+  const context = await createShiftContext();
+
+  await recordRefund(context);
+
   expect(await verifyIntegrity(context)).toEqual([]);
 });
 
@@ -80,7 +92,7 @@ test('returns successive refunds to the expiry dates that the sale consumed', as
   await refundFirstLine(context, sale, { quantity: 1000 });
   await refundFirstLine(context, sale, { quantity: 2000 });
 
-  expect(await getStockState(context, product)).toMatchObject({ batches });
+  expect(await getStockState(context, product.id)).toMatchObject({ batches });
 });
 
 test('restocks every unit of a refunded pack', async () => {
@@ -94,7 +106,7 @@ test('restocks every unit of a refunded pack', async () => {
 
   await refundFirstLine(context, sale);
 
-  expect(await getStockState(context, product)).toMatchObject({ quantity: 6000, value: 19800 });
+  expect(await getStockState(context, product.id)).toMatchObject({ quantity: 6000, value: 19800 });
 });
 
 test('does not restock an untracked product', async () => {
@@ -103,7 +115,7 @@ test('does not restock an untracked product', async () => {
 
   await refundFirstLine(context, await sellProduct(context, product));
 
-  expect(await getStockState(context, product)).toMatchObject({ quantity: 0 });
+  expect(await getStockState(context, product.id)).toMatchObject({ quantity: 0 });
 });
 
 test('records the return of an archived product as a loss', async () => {

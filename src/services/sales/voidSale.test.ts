@@ -14,6 +14,15 @@ import { getCustomer } from '../customers/getCustomer';
 import { closeShift } from '../shifts/closeShift';
 import { openShift } from '../shifts/openShift';
 
+/** Sells 3 of 15 units and voids the sale. */
+async function createVoidedSale() {
+  const context = await createShiftContext();
+  const product = await createProduct(context, { name: 'Cola', salePrice: 95, quantity: 15000 });
+  const { documentId: saleId } = await sellProduct(context, product, { quantity: 3000 });
+  await voidSale(context, { saleId });
+  return { context, productId: product.id, saleId };
+}
+
 test('reverses the stored revenue, VAT, cost and cash rounding', async () => {
   const context = await createShiftContext({ defaultVatRateBasisPoints: 2000 });
   await updateBusiness(context, { cashRoundingStep: 50 });
@@ -41,15 +50,17 @@ test('reverses the stored revenue, VAT, cost and cash rounding', async () => {
   });
 });
 
-test('restores stock once and rejects a second void', async () => {
-  const context = await createShiftContext();
-  const product = await createProduct(context, { name: 'Cola', salePrice: 95, quantity: 15000 });
-  const { documentId: saleId } = await sellProduct(context, product, { quantity: 3000 });
+test('restores the sold quantity', async () => {
+  const { context, productId } = await createVoidedSale();
 
-  await voidSale(context, { saleId });
+  expect(await getProductSummary(context, { productId })).toMatchObject({ quantity: 15000 });
+});
+
+test('rejects a second void without changing the stock', async () => {
+  const { context, productId, saleId } = await createVoidedSale();
 
   await expect(voidSale(context, { saleId })).rejects.toMatchObject({ code: 'saleAlreadyVoided' });
-  expect(await getProductSummary(context, { productId: product.id })).toMatchObject({ quantity: 15000 });
+  expect(await getProductSummary(context, { productId })).toMatchObject({ quantity: 15000 });
 });
 
 test('removes only the credit part of a split sale from the customer balance', async () => {

@@ -26,9 +26,14 @@ test('rejects a second close', async () => {
   await expect(closeShift(context, { countedCash: 0 })).rejects.toMatchObject({ code: 'shiftNotOpen' });
 });
 
+test('has no last counted cash before the first close', async () => {
+  const context = await createShiftContext({ openingFloat: 10000 });
+
+  expect(await findLastCountedCash(context)).toBeNull();
+});
+
 test('sets the last counted cash', async () => {
   const context = await createShiftContext({ openingFloat: 10000 });
-  expect(await findLastCountedCash(context)).toBeNull();
 
   await closeShift(context, { countedCash: 9950 });
 

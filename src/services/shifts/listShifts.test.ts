@@ -8,6 +8,13 @@ import { closeShift } from './closeShift';
 import { listShifts } from './listShifts';
 import { openShift } from './openShift';
 
+async function openShiftsOnTwoPhones() {
+  const context = await createShiftContext();
+  const staffContext = await addStaffDevice(context);
+  const { id: staffShiftId } = await openShift(staffContext, { openingFloat: 0 });
+  return { context, staffContext, staffShiftId };
+}
+
 test('pages from the newest shift to the oldest', async () => {
   const context = await createShiftContext();
   for (let index = 0; index < PAGE_SIZE; index += 1) {
@@ -30,11 +37,14 @@ test('totals the sales of every method, less refunds', async () => {
   expect((await listShifts(context, {})).rows).toMatchObject([{ salesTotal: 900 }]);
 });
 
-test('lists every drawer for the owner and only its own for a staff phone', async () => {
-  const context = await createShiftContext();
-  const staffContext = await addStaffDevice(context);
-  const { id } = await openShift(staffContext, { openingFloat: 0 });
+test('lists the shifts of every drawer for the owner', async () => {
+  const { context, staffShiftId } = await openShiftsOnTwoPhones();
 
-  expect((await listShifts(context, {})).rows).toMatchObject([{ id }, { id: context.shiftId }]);
-  expect((await listShifts(staffContext, {})).rows).toMatchObject([{ id }]);
+  expect((await listShifts(context, {})).rows).toMatchObject([{ id: staffShiftId }, { id: context.shiftId }]);
+});
+
+test('lists only the shifts of its own drawer for a staff phone', async () => {
+  const { staffContext, staffShiftId } = await openShiftsOnTwoPhones();
+
+  expect((await listShifts(staffContext, {})).rows).toMatchObject([{ id: staffShiftId }]);
 });
