@@ -9,7 +9,7 @@ function getFixturePath(fileName) {
 }
 
 test.each(Object.entries(expectedResults))(
-  '%s gives its expected result',
+  'parses %s to the products and skipped rows in expected.json',
   async (fileName, expectedResult) => {
     const { currencyCode, language, encoding = 'utf-8', products, skippedRows } = expectedResult;
     const options = ['--currency', currencyCode, '--language', language, '--encoding', encoding];
@@ -27,13 +27,13 @@ test('names the encoding option for a file that is not UTF-8', async () => {
   await expect(result).rejects.toThrow(/not UTF-8.*--encoding/);
 });
 
-test('names the row, the value and the option where the app would ask', async () => {
+test('names the row, the value and the option for an ambiguous date', async () => {
   const result = previewProductFile([getFixturePath('ambiguous-date.csv'), '--currency', 'EUR']);
 
   await expect(result).rejects.toThrow(/Row 2.*03\/04\/2030.*--date-order/);
 });
 
-test('takes the answer to a question as an option', async () => {
+test('applies --date-order to an ambiguous date', async () => {
   const options = ['--currency', 'EUR', '--date-order', 'monthFirst'];
 
   const { products } = await previewProductFile([getFixturePath('ambiguous-date.csv'), ...options]);

@@ -40,7 +40,7 @@ test('keeps the damaged file when the app starts again at Welcome', async () => 
   expect(damagedBytes.equals(await readFile(sqliteDriver.getFilePath(fileName)))).toBe(true);
 });
 
-test('opens when a screen reads a corrupt table', async () => {
+test('shows the error screen when a query reads a corrupt table', async () => {
   const phone = await createTradingPhone();
   await corruptDatabase(phone, 'customer');
   await renderApp(phone);
@@ -50,7 +50,7 @@ test('opens when a screen reads a corrupt table', async () => {
   expect(await screen.findByRole('heading', { name: 'Your shop could not be opened' })).toBeOnTheScreen();
 });
 
-test('opens when a backup reads a corrupt table', async () => {
+test('shows the error screen when a backup reads a corrupt table', async () => {
   const phone = await createTradingPhone();
   await corruptDatabase(phone, 'deliveryLine');
   await renderApp(phone);

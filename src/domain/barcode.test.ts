@@ -7,7 +7,7 @@ test.each([
   ['01234531', '012300000451'],
   ['01234565', '012345000065'],
   ['٠٣٦٠٠٠٢٩١٤٥٢', '036000291452'],
-])('%s and %s have one key', (firstCode, secondCode) => {
+])('%s and %s have the same key', (firstCode, secondCode) => {
   expect(getBarcodeKey(firstCode)).toBe(getBarcodeKey(secondCode));
 });
 

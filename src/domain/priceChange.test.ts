@@ -10,8 +10,8 @@ describe('applyPriceRule', () => {
     ['rounds to the nearest step', 'percent', 1000, 5, 130],
     ['adds VAT to the net price of a target margin', 'margin', 2000, 1, 110],
     ['rounds a target margin up', 'margin', 2000, 25, 125],
-    ['keeps the price when rounding would turn a rise into a cut', 'percent', 100, 100, 119],
-    ['keeps the price when a cut would make it zero or less', 'amount', -200, 1, 119],
+    ['keeps the price when rounding would turn an increase into a decrease', 'percent', 100, 100, 119],
+    ['keeps the price when a decrease would make it zero or less', 'amount', -200, 1, 119],
   ])('%s', (_title, type, value, roundingStep, expectedPrice) => {
     expect(applyPriceRule(PRODUCT, { type, value, roundingStep })).toBe(expectedPrice);
   });
@@ -36,11 +36,11 @@ describe('suggestSalePrice', () => {
     expect(suggestSalePrice({ salePrice: 4150, costPrice: 2407 }, 2750, 1)).toBe(4750);
   });
 
-  test.each([80, 70])('suggests nothing when the cost goes from 80 to %i', (newCostPrice) => {
+  test.each([80, 70])('returns null when the cost goes from 80 to %i', (newCostPrice) => {
     expect(suggestSalePrice(PRODUCT, newCostPrice, 5)).toBeNull();
   });
 
-  test('suggests nothing for a first cost', () => {
+  test('returns null when costPrice is 0', () => {
     expect(suggestSalePrice({ ...PRODUCT, costPrice: 0 }, 88, 1)).toBeNull();
   });
 });

@@ -26,14 +26,16 @@ test('suggests 15, 20 and 50 for 13.73', () => {
 });
 
 test('any partial tenders followed by the amount due settle within half a rounding step', () => {
-  const method = fc.constantFrom(...PAYMENT_METHODS);
-  const partialTenders = fc.array(fc.record({ method, amount: fc.integer({ min: 1, max: 400 }) }));
+  const methodArbitrary = fc.constantFrom(...PAYMENT_METHODS);
+  const partialTendersArbitrary = fc.array(
+    fc.record({ method: methodArbitrary, amount: fc.integer({ min: 1, max: 400 }) }),
+  );
   fc.assert(
     fc.property(
       fc.nat(1000),
       fc.constantFrom(1, 5, 50),
-      partialTenders,
-      method,
+      partialTendersArbitrary,
+      methodArbitrary,
       (total, cashRoundingStep, tenders, lastMethod) => {
         const checkout = { total, cashRoundingStep, tenders: [] };
         for (const tender of tenders) {

@@ -6,7 +6,7 @@ for (const language of ['en', 'ar']) {
   test.describe(language, () => {
     test.use({ locale: language });
 
-    test('a new shop makes its first sale, which survives a reload', async ({ page }) => {
+    test('the first sale of a new shop persists across a reload', async ({ page }) => {
       const app = new PreviewApp(page, language);
       const { t } = app;
       await app.open('/');
@@ -44,5 +44,6 @@ test('the keypad reads 1 2 3 from the left in Arabic', async ({ browser }) => {
   const [first, second, third] = await Promise.all(
     [/^1$/, /^2$/, /^3$/].map((key) => app.getControl('button', key).boundingBox()),
   );
-  expect([first.x < second.x, second.x < third.x]).toEqual([true, true]);
+  expect(first.x).toBeLessThan(second.x);
+  expect(second.x).toBeLessThan(third.x);
 });

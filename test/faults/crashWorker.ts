@@ -1,4 +1,4 @@
-// Runs one operation on the phone in a directory. The parent process kills it at a random moment.
+// Runs one operation on the phone in a directory. The parent process kills it after a random delay.
 import { readFileSync, statSync, writeSync } from 'node:fs';
 import path from 'node:path';
 

@@ -22,7 +22,7 @@ import { openPhone, resetDirectory } from '../../bench/phones';
 
 export const CRASH_OPERATIONS = ['sales', 'import', 'migration', 'restore', 'merge'];
 
-/** Kills the worker killDelayMs after its operation starts. Without a delay, it runs to its end. */
+/** Kills the worker killDelayMs after its operation starts. Without killDelayMs, it runs to completion. */
 async function runWorker(workerArguments: string[], killDelayMs?: number) {
   const worker = spawn(process.execPath, workerArguments, { stdio: ['ignore', 'pipe', 'inherit'] });
   const result = { confirmedSaleIds: [] as string[], isFinished: false, durationMs: 0 };
@@ -42,7 +42,7 @@ async function runWorker(workerArguments: string[], killDelayMs?: number) {
   return result;
 }
 
-/** Opens the phone as the app would after a crash, checks its invariants, and returns what it holds. */
+/** Opens the phone as the app would after a crash, checks its invariants, and returns its record counts and sale ids. */
 async function inspectPhone(dataDirectory: string) {
   const { context } = await openPhone(dataDirectory);
   const { database } = context;

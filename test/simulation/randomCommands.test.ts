@@ -6,7 +6,7 @@ import { createTestContext } from '@test/support/createTestContext';
 
 import { runRandomCommands } from './randomCommands';
 
-test('the books are consistent after any command sequence', async () => {
+test('keeps every invariant after any command sequence', async () => {
   const historyArbitrary = fc.record({
     seed: fc.integer({ min: 1, max: 1_000_000 }),
     commandCount: fc.nat(150),

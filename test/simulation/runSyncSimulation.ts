@@ -13,8 +13,8 @@ import type { SimulatedPhone } from './simulatedPhone';
 import {
   assertConsistent,
   assertConverged,
-  assertHoldsDocuments,
-  assertStockMatchesShelf,
+  assertContainsDocuments,
+  assertStockQuantities,
   listDocumentIds,
 } from './syncAssertions';
 import { createMessage, deliverMessage, SIMULATION_EVENTS, type Simulation } from './syncEvents';
@@ -70,7 +70,7 @@ async function syncAllPhones({ phones }: Simulation) {
   }
 }
 
-/** Without an owner device nothing is reconciled, so a lost phone that is still the owner is found again. */
+/** Without an owner device nothing is reconciled, so an owner in lostPhones is added to phones again. */
 async function recoverLostOwner(simulation: Simulation) {
   const { phones, lostPhones } = simulation;
   for (const phone of phones) {
@@ -93,10 +93,10 @@ async function assertFinalState({ phones, hasClockSkew }: Simulation) {
   assert(owner && otherOwners.length === 0, 'Expected exactly one owner device');
 
   await assertConverged(activePhones);
-  await assertStockMatchesShelf(owner, hasClockSkew);
+  await assertStockQuantities(owner, hasClockSkew);
   for (const phone of phones) {
     await assertConsistent(phone);
-    await assertHoldsDocuments(owner, await listDocumentIds(phone));
+    await assertContainsDocuments(owner, await listDocumentIds(phone));
   }
 }
 

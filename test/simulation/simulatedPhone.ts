@@ -17,7 +17,7 @@ export type SimulatedPhone = Awaited<ReturnType<typeof openSimulatedPhone>>;
 
 /**
  * Returns a service context with a new device id, on an in-memory database that starts from snapshot.
- * Its ids are repeatable, and it caches statements because preparing them would be most of a run.
+ * Its ids are repeatable, and it caches statements because preparing them dominates the run time.
  */
 export async function openSimulatedPhone(environment: Environment, snapshot?: Buffer) {
   const sqlite = new BetterSqlite(snapshot ?? ':memory:');

@@ -10,19 +10,19 @@ import { verifyIntegrity } from '@/services/ledger/verifyIntegrity';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { getRole } from '@/services/session/role';
 
-const INVALID_STOCK = sql`
+const INVALID_STOCK_QUERY = sql`
   select productId from expiryBatch where quantity < 0
   union select productId from stockLevel where (quantity = 0 and value <> 0)
     or max(quantity, 0) < (select sum(quantity) from expiryBatch where productId = stockLevel.productId)`;
 
 /** Archiving a product, or no longer tracking it, discards the movements that other phones add meanwhile. */
-const SHELF_QUANTITIES = sql`
+const EXPECTED_QUANTITY_QUERY = sql`
   select productId, quantity, countedAt,
     coalesce(countedQuantity, 0) + (
       select total(quantityDelta) from stockMovement as movement join document on document.id = documentId
       where productId = stockLevel.productId and type not in ('stockCount', 'stockReconciliation')
         and movement.occurredAt > coalesce(countedAt, 0)
-    ) as shelfQuantity
+    ) as expectedQuantity
   from stockLevel
   left join (select productId, countedQuantity, max(countedAt) as countedAt from stockCountLine group by productId)
     using (productId)
@@ -36,7 +36,7 @@ export async function listDocumentIds({ database }: ServiceContext): Promise<str
   return (await database.selectFrom('document').select('id').execute()).map((document) => document.id);
 }
 
-export async function assertHoldsDocuments(phone: ServiceContext, documentIds: string[]) {
+export async function assertContainsDocuments(phone: ServiceContext, documentIds: string[]) {
   assertEmpty(difference(documentIds, await listDocumentIds(phone)), 'Lost documents');
 }
 
@@ -51,14 +51,16 @@ export async function assertAccountsReconcile(phone: ServiceContext) {
 export async function assertConsistent(phone: ServiceContext) {
   assertEmpty(await verifyIntegrity(phone), 'Violated invariants');
   if ((await getRole(phone)) === 'owner')
-    assertEmpty((await INVALID_STOCK.execute(phone.database)).rows, 'Invalid stock');
+    assertEmpty((await INVALID_STOCK_QUERY.execute(phone.database)).rows, 'Invalid stock');
 }
 
-/** The shelf holds the last count plus what moved since. With wrong clocks, only uncounted products are known. */
-export async function assertStockMatchesShelf({ database }: ServiceContext, hasClockSkew: boolean) {
-  const { rows } = await sql`select * from (${SHELF_QUANTITIES})
-    where quantity <> shelfQuantity and (countedAt is null or ${sql.lit(!hasClockSkew)})`.execute(database);
-  assertEmpty(rows, 'Stock differs from the shelf');
+/** Expects the last count plus later movements. With hasClockSkew, checks only products without a count. */
+export async function assertStockQuantities({ database }: ServiceContext, hasClockSkew: boolean) {
+  const { rows } = await sql`select * from (${EXPECTED_QUANTITY_QUERY})
+    where quantity <> expectedQuantity and (countedAt is null or ${sql.lit(!hasClockSkew)})`.execute(
+    database,
+  );
+  assertEmpty(rows, 'quantity differs from expectedQuantity');
 }
 
 /** Returns one string per row of every table but localValue. */

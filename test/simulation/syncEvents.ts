@@ -18,7 +18,7 @@ import type { Environment, SimulatedPhone } from './simulatedPhone';
 import {
   assertAccountsReconcile,
   assertConsistent,
-  assertHoldsDocuments,
+  assertContainsDocuments,
   listDocumentIds,
 } from './syncAssertions';
 
@@ -70,7 +70,7 @@ export async function deliverMessage({ recipient, bytes, senderDocumentIds }: Me
     if (refusalCodes.some((code) => hasErrorCode(error, code))) return;
     throw error;
   }
-  await assertHoldsDocuments(recipient, documentIds);
+  await assertContainsDocuments(recipient, documentIds);
   await assertConsistent(recipient);
 }
 

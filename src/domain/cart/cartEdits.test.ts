@@ -23,13 +23,13 @@ test('keeps each weighing separate', () => {
   expect(buildCart({ unit: 'kg' }, { unit: 'kg' }).lines).toHaveLength(2);
 });
 
-test('drops the cart discount with the last line', () => {
+test('clears the cart discount when the last line is removed', () => {
   const cart = { ...buildCart({}), discount: { kind: 'percent', value: 1000 } };
 
   expect(removeCartLines(cart, ['line0']).discount).toBeNull();
 });
 
-test('limits a discount to a subtotal that has shrunk below it', () => {
+test('clamps a discount to the subtotal', () => {
   expect(priceCart({ ...buildCart({}), discount: { kind: 'money', value: 500 } })).toMatchObject({
     cartDiscount: 100,
     total: 0,

@@ -133,7 +133,7 @@ test('opens the dialer with the customer’s number', async () => {
   expect(dependencies.links.openUrl).toHaveBeenCalledWith('tel:+447700900100');
 });
 
-test('explains a call that did not start', async () => {
+test('shows an error when the dialer cannot be opened', async () => {
   const { dependencies } = await openCustomer();
   dependencies.links.openUrl.mockRejectedValue(new Error('Unable to open URL'));
 

@@ -101,7 +101,7 @@ test('offers a sync after a staff phone closes its shift', async () => {
   expect(await screen.findByRole('button', { name: 'Sync' })).toBeOnTheScreen();
 });
 
-test("exports another phone's shift from the history, where it is named by phone", async () => {
+test("shares another phone's shift from the history as a PDF", async () => {
   const phone = await createPhoneWithShift();
   await openShift(await addStaffDevice(phone.context, 'Back counter'), { openingFloat: 500 });
   await openShiftScreen(phone);

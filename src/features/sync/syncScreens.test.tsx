@@ -86,7 +86,7 @@ test('accepts the changes of a removed phone after a confirmation', async () => 
   expect(await screen.findByText('1 customer')).toBeOnTheScreen();
 });
 
-test('ends a sync with its conflicts', async () => {
+test('lists the conflicts after a sync', async () => {
   const { owner, staff } = await createOwnerAndStaff();
   for (const phone of [owner, staff]) await createCustomer(phone.context, { name: 'Customer A' });
 
@@ -104,7 +104,7 @@ test('gives the reason for refusing the changes of another business', async () =
   expect(await screen.findByText('These changes belong to another business.')).toBeOnTheScreen();
 });
 
-test('gives the reason for refusing a QR code that is no invitation', async () => {
+test('gives the reason for refusing a QR code that is not an invitation', async () => {
   const phone = await createEmptyPhone();
   await renderApp(phone);
   await pressButton('Join by invitation');

@@ -29,7 +29,7 @@ test('saves a first backup when enabled', async () => {
   ]);
 });
 
-test('counts as an exported backup', async () => {
+test('updates exportedAt', async () => {
   const { context, dependencies } = await createPhoneWithDirectory();
 
   await runAutomaticBackup(context, dependencies);
@@ -52,7 +52,7 @@ test('deletes only its own backups beyond the last ten', async () => {
   expect(fileNames).not.toContain(oldestFileName);
 });
 
-test('records a failure when the directory is gone', async () => {
+test('records a failure when the directory does not exist', async () => {
   const { context, dependencies, directory } = await createPhoneWithDirectory();
   await rm(directory.uri, { recursive: true });
 

@@ -36,7 +36,7 @@ test('makes the phone the invited staff device', async () => {
   expect(await getRole(context)).toBe('staff');
 });
 
-test('keeps the staff role when the database is later found without its id', async () => {
+test('keeps the staff role under a new device id when the stored id is missing', async () => {
   const phone = await installOnNewPhone(await createStaffCopy());
   jest.spyOn(phone.dependencies.secureStorage, 'getItem').mockResolvedValueOnce(null);
 

@@ -7,7 +7,7 @@ import { listLocalCopies } from './localCopies';
 import { takeSnapshot } from './takeSnapshot';
 import { getRole, IS_STAFF_MODE_ACTIVE } from '../session/role';
 
-test('keeps the last two snapshots, also when the clock goes back', async () => {
+test('keeps the last two snapshots, also when the clock is set back', async () => {
   const { context, dependencies } = await createTestPhone();
 
   for (const epochMs of [3000, 2000, 1000]) {

@@ -79,7 +79,7 @@ test('a malformed file is either imported or refused with an import error', asyn
   );
 });
 
-test.each(IMPORT_ENTITIES)('no cell value fails an import of %s or unbalances the books', async (entity) => {
+test.each(IMPORT_ENTITIES)('an import of %s keeps every invariant for any cell values', async (entity) => {
   const context = await createTestContext({ isPro: true });
   const fieldsArbitrary = fc.subarray(listImportFields(entity).filter((field) => field !== 'name'));
   const rowArbitrary = fc.sparseArray(fc.constantFrom(...EXTREME_CELLS), {

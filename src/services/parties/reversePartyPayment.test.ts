@@ -59,7 +59,7 @@ test('rejects the reversal of a reversal', async () => {
   await expect(reversePartyPayment(context, reversal)).rejects.toMatchObject({ code: 'documentNotPayment' });
 });
 
-test('makes the previous payment the last one', async () => {
+test('reverts lastPaymentDate to the previous payment', async () => {
   const { context, partyKey } = await createTestParty('customer', 2000);
   await recordPartyPayment(context, { ...partyKey, amount: 500, method: 'card' });
   context.clock.setTime(Date.parse('2027-01-20T10:00:00Z'));

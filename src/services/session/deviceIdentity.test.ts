@@ -29,7 +29,7 @@ test.each([null, 'id of an earlier installation'])(
   },
 );
 
-test('keeps the open shift of a database that is found without its id', async () => {
+test('keeps the open shift when the stored id is missing', async () => {
   const { context } = await restartWithStoredId(await createTradingPhone(), null);
 
   expect(await findOpenShift(context)).toMatchObject({ openingFloat: 10000 });
@@ -46,7 +46,7 @@ test('gives the source device a new drawer', async () => {
   });
 });
 
-test('does not reuse an id that outlived a reinstall', async () => {
+test('does not reuse the stored id after a reinstall', async () => {
   const phone = await createTradingPhone();
   const { sqliteDriver } = phone.dependencies;
   await phone.context.database.destroy();

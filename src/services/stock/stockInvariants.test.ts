@@ -11,38 +11,54 @@ import { updateProduct } from '../catalog/updateProduct';
 import { verifyIntegrity } from '../ledger/verifyIntegrity';
 
 const COMMANDS = {
-  sell: ({ context, product }, { quantity }) => sellProduct(context, product, { quantity }),
-  count: ({ context, productId }, { quantity }) =>
+  sellProduct: ({ context, product }, { quantity }) => sellProduct(context, product, { quantity }),
+  recordStockCount: ({ context, productId }, { quantity }) =>
     recordStockCount(context, { lines: [{ productId, countedQuantity: quantity }] }),
-  damage: ({ context, productId }, { quantity }) => recordStockLoss(context, { productId, quantity }),
-  edit: ({ context, productId }, { patch }) => updateProduct(context, { ...patch, productId }),
-  archive: ({ context, productId }) => archiveProduct(context, { productId }),
-  reactivate: ({ context, productId }) => reactivateProduct(context, { productId }),
+  recordStockLoss: ({ context, productId }, { quantity }) =>
+    recordStockLoss(context, { productId, quantity }),
+  updateProduct: ({ context, productId }, { patch }) => updateProduct(context, { ...patch, productId }),
+  archiveProduct: ({ context, productId }) => archiveProduct(context, { productId }),
+  reactivateProduct: ({ context, productId }) => reactivateProduct(context, { productId }),
 };
 
-const quantity = fc.integer({ min: 1, max: 15_000 });
-const batch = fc.record({ expiryDate: fc.constantFrom('2027-03-01', '2027-06-01'), quantity });
-const patch = fc.record(
-  { quantity, costPrice: fc.nat(999), batches: fc.array(batch, { maxLength: 2 }), tracksStock: fc.boolean() },
+const quantityArbitrary = fc.integer({ min: 1, max: 15_000 });
+const batchArbitrary = fc.record({
+  expiryDate: fc.constantFrom('2027-03-01', '2027-06-01'),
+  quantity: quantityArbitrary,
+});
+const patchArbitrary = fc.record(
+  {
+    quantity: quantityArbitrary,
+    costPrice: fc.nat(999),
+    batches: fc.array(batchArbitrary, { maxLength: 2 }),
+    tracksStock: fc.boolean(),
+  },
   { requiredKeys: [] },
 );
-const step = fc.record({ commandName: fc.constantFrom(...Object.keys(COMMANDS)), quantity, patch });
+const stepArbitrary = fc.record({
+  commandName: fc.constantFrom(...Object.keys(COMMANDS)),
+  quantity: quantityArbitrary,
+  patch: patchArbitrary,
+});
 
 function ignoreRefusal(error) {
   if (!['lossExceedsStock', 'batchesExceedQuantity'].includes(error.code)) throw error;
 }
 
 function checkAfterAnySteps(checkInvariant) {
-  const property = fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 12 }), async (steps) => {
-    const fixture = await createProductFixture({ batches: [{ expiryDate: '2027-03-01', quantity: 6000 }] });
-    for (const { commandName, ...input } of steps)
-      await COMMANDS[commandName](fixture, input).catch(ignoreRefusal);
-    await checkInvariant(fixture);
-  });
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 4, maxLength: 12 }),
+    async (steps) => {
+      const fixture = await createProductFixture({ batches: [{ expiryDate: '2027-03-01', quantity: 6000 }] });
+      for (const { commandName, ...input } of steps)
+        await COMMANDS[commandName](fixture, input).catch(ignoreRefusal);
+      await checkInvariant(fixture);
+    },
+  );
   return fc.assert(property, { numRuns: 25 });
 }
 
-test('the books stay consistent after any sequence of stock commands', () =>
+test('keeps every invariant after any sequence of stock commands', () =>
   checkAfterAnySteps(async ({ context }) => {
     expect(await verifyIntegrity(context)).toEqual([]);
   }));

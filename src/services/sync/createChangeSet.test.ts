@@ -8,7 +8,7 @@ import { recordRandomSale } from '@test/simulation/recordRandomSale';
 import { createProducts } from '../catalog/createProduct';
 import { removeDevice } from '../devices/removeDevice';
 
-test('fits a day of 150 sales in 60 seconds of frames with 25% redundancy', async () => {
+test('encodes 150 sales in under 70 kB, or 60 seconds of frames with 25% redundancy', async () => {
   const { owner, staff, clock } = await createTwoPhones();
   const { random } = owner.environment;
   const drawWord = () => random.drawInteger(1e6, 2e9).toString(36);
@@ -31,7 +31,7 @@ test('fits a day of 150 sales in 60 seconds of frames with 25% redundancy', asyn
   expect(bytes.length).toBeLessThan(70_000);
 });
 
-test('sends nothing to a removed phone', async () => {
+test('rejects a removed phone as the recipient', async () => {
   const { owner, staff } = await createTwoPhones();
   await removeDevice(owner, staff);
 

@@ -71,7 +71,7 @@ test('keeps the last write of each field', async () => {
   expect(await getCustomer(owner, { customerId })).toMatchObject({ name: 'Later name', phone: '555' });
 });
 
-test('lets a phone with a slow clock overwrite an edit that it has received', async () => {
+test('lets a phone with negative clock skew overwrite an edit that it has received', async () => {
   const { owner, staff, customerId } = await createTwoPhones();
   staff.clock.skewMs = -86_400_000;
   await updateCustomer(owner, { customerId, name: 'Earlier name' });

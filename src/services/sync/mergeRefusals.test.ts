@@ -36,7 +36,7 @@ async function editFiles(bytes: Uint8Array, editText: (text: string, fileName: s
 }
 
 describe('refuses, and changes nothing for,', () => {
-  test('a file that is no change set', async () => {
+  test('a file that is not a change set', async () => {
     await expectRefusal(
       await createOwnerPhone(),
       new TextEncoder().encode('name,price'),
@@ -126,7 +126,7 @@ describe('refuses, and changes nothing for,', () => {
   });
 });
 
-describe('asks the owner before it', () => {
+describe('requires confirmation before it', () => {
   test('accepts the sales of a removed phone', async () => {
     const { owner, staff } = await createTwoPhones();
     await sellAmount(staff, 100);
@@ -156,7 +156,7 @@ describe('asks the owner before it', () => {
   });
 });
 
-test('takes no confirmation in staff mode', async () => {
+test('rejects a confirmation in staff mode', async () => {
   const owner = await createOwnerPhone();
   const newOwner = await restorePhone(takeBackup(owner));
   await writeLocalValue(owner, IS_STAFF_MODE_ACTIVE, true);

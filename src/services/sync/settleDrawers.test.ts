@@ -30,7 +30,7 @@ describe('after a phone is removed', () => {
     expect(await getAccountBalances(owner)).toMatchObject({ cash: 10_000, externalFunds: 500 });
   });
 
-  test('its open shift is not counted', async () => {
+  test('its open shift has the status notCounted', async () => {
     const { owner, staff } = await createTwoPhones();
     const shift = await requireOpenShift(staff);
 

@@ -19,7 +19,7 @@ async function createShopWithMilk() {
     quantity: 12000,
     batches: [{ expiryDate: '2030-03-01', quantity: 12000 }],
   });
-  return { context, getMilk: () => getProductDetail(context, { productId: id }) };
+  return { context, getMilkDetail: () => getProductDetail(context, { productId: id }) };
 }
 
 test.each([
@@ -27,34 +27,34 @@ test.each([
   ['SKU', 'sku,price\nM-1,1.29'],
   ['name', 'name,price\nMilk,1.29'],
 ])('updates a product matched by %s', async (_key, text) => {
-  const { context, getMilk } = await createShopWithMilk();
+  const { context, getMilkDetail } = await createShopWithMilk();
 
   await importFile(context, text);
 
-  expect(await getMilk()).toMatchObject({ salePrice: 129 });
+  expect(await getMilkDetail()).toMatchObject({ salePrice: 129 });
 });
 
 test.each([
   ['barcode', `name,sku,barcode,price\nBread,B-1,${UNIT_BARCODE},1.29`],
   ['SKU', 'name,sku,price\nBread,M-1,1.29'],
 ])('a matching %s takes precedence over later keys', async (_key, text) => {
-  const { context, getMilk } = await createShopWithMilk();
+  const { context, getMilkDetail } = await createShopWithMilk();
   await createProduct(context, { name: 'Bread', sku: 'B-1', salePrice: 100 });
 
   await importFile(context, text);
 
-  expect(await getMilk()).toMatchObject({ salePrice: 129 });
+  expect(await getMilkDetail()).toMatchObject({ salePrice: 129 });
 });
 
 test('a blank cell keeps the current value', async () => {
-  const { context, getMilk } = await createShopWithMilk();
-  const storedMilk = await getMilk();
+  const { context, getMilkDetail } = await createShopWithMilk();
+  const storedMilk = await getMilkDetail();
 
   await importFile(context, 'name,sku,barcode,cost,price,quantity,expiry\nMilk,,,,,,', {
     updatesQuantities: true,
   });
 
-  expect(await getMilk()).toEqual(storedMilk);
+  expect(await getMilkDetail()).toEqual(storedMilk);
 });
 
 test.each([
@@ -63,28 +63,28 @@ test.each([
 ])(
   'changes the stock of an existing product only if updatesQuantities (%s)',
   async (updatesQuantities, expectedStock) => {
-    const { context, getMilk } = await createShopWithMilk();
+    const { context, getMilkDetail } = await createShopWithMilk();
 
     await importFile(context, 'name,quantity,expiry\nMilk,5,2031-01-01', { updatesQuantities });
 
-    expect(await getMilk()).toMatchObject(expectedStock);
+    expect(await getMilkDetail()).toMatchObject(expectedStock);
   },
 );
 
 test('a Track stock cell does not clear stock without updatesQuantities', async () => {
-  const { context, getMilk } = await createShopWithMilk();
+  const { context, getMilkDetail } = await createShopWithMilk();
 
   await importFile(context, 'name,track stock\nMilk,N');
 
-  expect(await getMilk()).toMatchObject({ quantity: 12000 });
+  expect(await getMilkDetail()).toMatchObject({ quantity: 12000 });
 });
 
 test('adds a new barcode to the stored ones', async () => {
-  const { context, getMilk } = await createShopWithMilk();
+  const { context, getMilkDetail } = await createShopWithMilk();
 
   await importFile(context, 'sku,barcode\nM-1,8690000000012');
 
-  expect((await getMilk()).barcodes.map(({ code }) => code)).toEqual([
+  expect((await getMilkDetail()).barcodes.map(({ code }) => code)).toEqual([
     UNIT_BARCODE,
     '8690000000012',
     PACK_BARCODE,

@@ -121,7 +121,7 @@ describe('CSV', () => {
 });
 
 describe('the archive for the accountant', () => {
-  test('holds each of the eight reports as CSV and PDF', async () => {
+  test('contains each of the eight reports as CSV and PDF', async () => {
     const archive = await exportArchive();
 
     expect([archive.file(/\.csv$/).length, archive.file(/\.pdf$/).length]).toEqual([8, 8]);
@@ -144,7 +144,7 @@ describe('the archive for the accountant', () => {
     );
   });
 
-  test('holds only the CSV of a report that is too long for a PDF', async () => {
+  test('contains only the CSV of a report that is too long for a PDF', async () => {
     await createProducts(
       phone.context,
       Array(PDF_ROW_LIMIT).fill({ name: 'Oil', salePrice: 400, quantity: 1000 }),
