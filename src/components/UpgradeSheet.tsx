@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
 import { noteSchema } from '@/domain/inputSchemas';
@@ -20,7 +21,6 @@ import { Sheet } from '@/ui/sheets/Sheet';
 import { StatusMessage } from '@/ui/StatusMessage';
 import { Text } from '@/ui/Text';
 
-import { ButtonRow } from './ButtonRow';
 import { useDependencies, useSession } from './contexts';
 import { useCommand } from './data/useCommand';
 import { TextSheet } from './form/TextSheet';
@@ -70,10 +70,10 @@ export function UpgradeSheet({ reason, onClose }: UpgradeSheetProps) {
         <Notice tone="blue" message={t(`license.notOwnedAfter.${operation}`)} />
       )}
       <Button label={t('license.purchase')} disabled={isPending} onPress={() => runOperation('purchase')} />
-      <ButtonRow>
+      <View style={styles.secondaryActions}>
         <Button variant="text" label={t('license.enterKey')} onPress={() => setIsKeySheetOpen(true)} />
         <Button variant="text" label={t('license.restore')} onPress={() => runOperation('restore')} />
-      </ButtonRow>
+      </View>
     </>
   );
 
@@ -116,3 +116,7 @@ export function UpgradeSheet({ reason, onClose }: UpgradeSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

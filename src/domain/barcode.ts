@@ -59,3 +59,9 @@ export function extractTypedBarcode(text: string): string | null {
   const code = normalizeDigits(text.trim());
   return /^(?=.*\d)\S{6,}$/.test(code) ? code : null;
 }
+
+/** Returns the field of a new product that a search without a match fills in. */
+export function parseProductQuery(query: string): { barcode: string } | { initialName: string } {
+  const barcode = extractTypedBarcode(query);
+  return barcode === null ? { initialName: query.trim() } : { barcode };
+}

@@ -32,12 +32,12 @@ export function isCalendarDate(text: string): boolean {
   return !Number.isNaN(epochMs) && getCalendarDate(epochMs, 0) === text;
 }
 
-/** Returns the six weeks, Monday first, that cover the month of date. */
-export function listMonthWeeks(date: CalendarDate): CalendarDate[][] {
+/** Returns the six weeks that cover the month of date. firstWeekday is 0 for Sunday. */
+export function listMonthWeeks(date: CalendarDate, firstWeekday: number): CalendarDate[][] {
   const firstDate = `${date.slice(0, 7)}-01`;
-  const daysSinceMonday = (new Date(firstDate).getUTCDay() + 6) % 7;
+  const leadingDayCount = (new Date(firstDate).getUTCDay() + 7 - firstWeekday) % 7;
   return chunk(
-    range(6 * 7).map((dayIndex) => addCalendarDays(firstDate, dayIndex - daysSinceMonday)),
+    range(6 * 7).map((dayIndex) => addCalendarDays(firstDate, dayIndex - leadingDayCount)),
     7,
   );
 }

@@ -51,6 +51,7 @@ export function createDateFormatters({ language, region, currentDate }: DateForm
   }
 
   return {
+    firstWeekday: DATE_LOCALES[language].options?.weekStartsOn ?? 0,
     formatDatePattern,
     formatDate,
     formatTime,

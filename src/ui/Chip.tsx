@@ -15,18 +15,21 @@ interface ChipProps {
   /** Set on a filter; omitted on a plain action. */
   isSelected?: boolean;
   icon?: LucideIcon;
+  /** Tells a screen reader what a press does, when label does not. */
+  hint?: string;
   badge?: { label: string; tone: Tone };
   /** Matches the height of an IconButton, for headers. */
   isLarge?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, badge, isLarge = false }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon, hint, badge, isLarge = false }: ChipProps) {
   const theme = useTheme();
   const color = isSelected ? theme.background : theme.text;
   return (
     <Touchable
       label={badge ? `${label} ${badge.label}` : label}
       aria-selected={isSelected}
+      accessibilityHint={hint}
       onPress={onPress}
       hitSlop={{ top: 6, bottom: 6 }}
       style={[

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme, type Tone } from './theme';
 
-const ZERO_WIDTH_NON_JOINER = '\u200c';
+const ARABIC_LETTER_PATTERN = /[\u0600-\u06ff]/;
 
 interface IconTileProps {
   tone: Tone;
@@ -19,8 +19,9 @@ interface IconTileProps {
 
 function getInitials(name: string): string {
   const firstLetters = name.split(/\s+/).flatMap((word) => /^\p{L}/u.exec(word)?.[0] ?? []);
-  // The non-joiner keeps two Arabic initials from forming a word.
-  return firstLetters.slice(0, 2).join(ZERO_WIDTH_NON_JOINER) || [...name].slice(0, 2).join('');
+  // Two Arabic initials would join into a word.
+  const initialCount = ARABIC_LETTER_PATTERN.test(name) ? 1 : 2;
+  return firstLetters.slice(0, initialCount).join('') || [...name].slice(0, 2).join('');
 }
 
 export function IconTile({ tone, icon, name = '', size = 44 }: IconTileProps) {

@@ -120,7 +120,7 @@ async function removePhone({ app, captureScreen }: Phone, staff: Phone) {
   await staff.app.typeText(t('sync.devices.name'), 'Deniz');
   await staff.captureScreen('rename');
   await staff.app.pressButton(t('common.save'));
-  await staff.app.pressButton(t('settings.sync'));
+  await staff.app.pressButton(t('sync.devices.syncNow'));
   await staff.app.pressButton(t('sync.send.title'));
   await app.pressButton(t('common.back'));
   await app.pressButton(t('settings.sync'));

@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/useLocalization';
-import { Button } from '@/ui/Button';
 import type { FieldProps } from '@/ui/fields/FieldFrame';
 import { PickerField } from '@/ui/fields/PickerField';
 import { DateSheet } from '@/ui/sheets/DateSheet';
@@ -55,12 +54,7 @@ export function DateField({
           maximumDate={maximumDate}
           onSelect={selectDate}
           onClose={() => setIsSheetOpen(false)}
-          footer={
-            onClear &&
-            value !== null && (
-              <Button label={t('common.remove')} variant="secondary" onPress={() => selectDate(null)} />
-            )
-          }
+          onClear={onClear && (() => selectDate(null))}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { compact, uniq } from 'es-toolkit/array';
 
 import { TINTS } from '@/domain/appearance';
 import { isolateLeftToRight } from '@/i18n/createNumberFormatters';
@@ -37,7 +38,7 @@ export function PartyRow({ party, onPress }: { party: PartyListItem; onPress: ()
       value={amountText}
       valueColor={color}
       detail={badge && <Badge {...badge} />}
-      label={`${party.name}, ${label}, ${amountText}`}
+      label={uniq(compact([party.name, label, amountText, badge?.label])).join(', ')}
       onPress={onPress}
     />
   );

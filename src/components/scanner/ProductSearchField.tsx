@@ -3,6 +3,7 @@ import { use, useState, type ReactNode } from 'react';
 import { useLocalization } from '@/i18n/useLocalization';
 import { findSubmittedCode } from '@/services/cart/findSubmittedCode';
 import { SearchField } from '@/ui/fields/SearchField';
+import { useIsAnySheetOpen } from '@/ui/sheets/openSheetCount';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 import { useServiceContext } from '../contexts';
@@ -14,17 +15,16 @@ interface ProductSearchFieldProps {
   onChange: (query: string) => void;
   /** Receives a handheld scanner's code, or a submitted query that is a code. */
   onCode: (code: string) => void;
-  /** True while a sheet may need the keyboard focus. */
-  isScannerPaused: boolean;
   trailing: ReactNode;
 }
 
 /** A search field that takes a handheld scanner's codes whether or not it has the focus. */
-export function ProductSearchField({ onCode, isScannerPaused, ...fieldProps }: ProductSearchFieldProps) {
+export function ProductSearchField({ onCode, ...fieldProps }: ProductSearchFieldProps) {
   const { t } = useLocalization();
   const context = useServiceContext();
   const reportError = use(ErrorReporterContext);
   const isScreenFocused = use(ScreenFocusContext);
+  const isSheetOpen = useIsAnySheetOpen();
   const [isFieldFocused, setIsFieldFocused] = useState(false);
 
   async function submitQuery(query: string) {
@@ -41,7 +41,7 @@ export function ProductSearchField({ onCode, isScannerPaused, ...fieldProps }: P
         onSubmitEditing={(event) => void submitQuery(event.nativeEvent.text).catch(reportError)}
         {...fieldProps}
       />
-      {isScreenFocused && !isFieldFocused && !isScannerPaused && <KeyboardScannerInput onScan={onCode} />}
+      {isScreenFocused && !isFieldFocused && !isSheetOpen && <KeyboardScannerInput onScan={onCode} />}
     </>
   );
 }

@@ -28,8 +28,9 @@ function OpeningFloatSheet({ lastCountedCash, onClose }: OpeningFloatSheetProps)
   const [dateWarning, setDateWarning] = useState<string | null>(null);
 
   async function submitFloat({ isDateConfirmed }: { isDateConfirmed: boolean }) {
+    const openingFloat = input.value ?? 0;
     try {
-      await saveShift({ openingFloat: input.value ?? 0, isDateConfirmed });
+      await saveShift({ openingFloat, isDateConfirmed });
       onClose();
     } catch (error) {
       if (!hasErrorCode(error, 'dateConfirmationRequired')) throw error;

@@ -1,14 +1,14 @@
 import { use, useEffect, useState } from 'react';
 
 import { useServiceContext } from '@/components/contexts';
-import { useSettledDataVersion } from '@/components/data/useSettledDataVersion';
+import { useDebouncedDataVersion } from '@/components/data/useDebouncedDataVersion';
 import { countAlertedProducts } from '@/services/alerts/alertSubjects';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 /** The number for the Stock tab's badge. It needs no notification permission. */
 export function useStockAlertCount(): number {
   const context = useServiceContext();
-  const dataVersion = useSettledDataVersion();
+  const dataVersion = useDebouncedDataVersion();
   const reportError = use(ErrorReporterContext);
   const [productCount, setProductCount] = useState(0);
   useEffect(() => {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 
 import { useDependencies, useServiceContext } from '@/components/contexts';
+import { useDebouncedDataVersion } from '@/components/data/useDebouncedDataVersion';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
-import { useSettledDataVersion } from '@/components/data/useSettledDataVersion';
 import { useIsAppActive } from '@/components/useIsAppActive';
 import { DomainError } from '@/domain/errors/DomainError';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -20,8 +20,8 @@ export function useStockAlerts(): void {
   const reportError = use(ErrorReporterContext);
   const [updateSchedule] = useState(() => createAlertScheduler(context, notifications));
   const { data: settings } = useServiceQuery(getAlertSettings);
-  const dataVersion = useSettledDataVersion();
-  // Leaving the app flushes an unsettled change; returning picks up a new time zone or permission.
+  const dataVersion = useDebouncedDataVersion();
+  // Leaving the app flushes a debounced change; returning picks up a new time zone or permission.
   const isAppActive = useIsAppActive();
 
   useEffect(() => {

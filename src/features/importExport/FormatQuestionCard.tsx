@@ -21,6 +21,7 @@ export function FormatQuestionCard({ question, selectedAnswer, onAnswer }: Forma
   const { t, decimalSeparator, formatDatePattern, formatPercent } = useLocalization();
   const theme = useTheme();
   const { setting, rowNumber, text, choices } = question;
+  const title = t(`importExport.questions.${setting}`, { rowNumber, text: isolateLeftToRight(text) });
   const colors =
     selectedAnswer === undefined ? theme.tones.yellow : { fill: theme.surface, text: theme.text };
 
@@ -33,9 +34,9 @@ export function FormatQuestionCard({ question, selectedAnswer, onAnswer }: Forma
   }
 
   return (
-    <Card role="radiogroup" style={[styles.card, { backgroundColor: colors.fill }]}>
+    <Card role="radiogroup" aria-label={title} style={[styles.card, { backgroundColor: colors.fill }]}>
       <Text weight={600} color={colors.text}>
-        {t(`importExport.questions.${setting}`, { rowNumber, text: isolateLeftToRight(text) })}
+        {title}
       </Text>
       {choices.map(({ answer, value }) => (
         <ListRow

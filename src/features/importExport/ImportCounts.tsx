@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
+import { FigureTiles } from '@/components/FigureTiles';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ImportSummary } from '@/services/import/previewImport';
-import { Card } from '@/ui/Card';
-import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
 export function ImportCounts({ summary }: { summary: ImportSummary }) {
@@ -15,20 +12,12 @@ export function ImportCounts({ summary }: { summary: ImportSummary }) {
     { label: t('importExport.counts.skipped'), rowCount: summary.skippedRows.length, color: tones.red.text },
   ];
   return (
-    <View style={styles.row}>
-      {tiles.map(({ label, rowCount, color }) => (
-        <Card key={label} accessible aria-label={`${label}: ${rowCount}`} style={styles.tile}>
-          <Text variant="secondary">{label}</Text>
-          <Text variant="subtitle" color={rowCount > 0 ? color : textColor}>
-            {formatInteger(rowCount)}
-          </Text>
-        </Card>
-      ))}
-    </View>
+    <FigureTiles
+      figures={tiles.map(({ label, rowCount, color }) => ({
+        label,
+        value: formatInteger(rowCount),
+        color: rowCount > 0 ? color : textColor,
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, minWidth: '30%', padding: 12 },
-});

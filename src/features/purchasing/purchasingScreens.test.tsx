@@ -57,6 +57,17 @@ describe('delivery', () => {
     expect(await getCola()).toMatchObject({ quantity: 17_000 });
   });
 
+  test('ignores a scan while the discard confirmation is open', async () => {
+    const { phone } = await createShop();
+    await openStockMenuItem(phone, 'Receive delivery');
+    await scanCode(phone, UNIT_CODE);
+    await pressButton('Discard');
+
+    await scanCode(phone, CASE_CODE);
+
+    expect(phone.dependencies.sound.playScanBeep).toHaveBeenCalledTimes(1);
+  });
+
   test('adds the weight on a scale label', async () => {
     const { phone } = await createShop();
     await replaceScaleLabelLayouts(phone.context, [

@@ -1,3 +1,5 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
@@ -36,7 +38,7 @@ export function AccountantExportScreen() {
   const { isVatEnabled } = useSession();
   const currentDate = useCurrentDate();
   const task = useLongTask();
-  const isFirstMonth = useBusiness().createdAt >= Date.parse(getMonthRange(currentDate).startDate);
+  const isFirstMonth = isSameMonth(useBusiness().createdAt, parseISO(currentDate));
   const [month, setMonth] = useState(getMonthRange(currentDate, isFirstMonth ? 0 : -1));
 
   function shareArchive() {

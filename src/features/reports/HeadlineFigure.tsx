@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { estimateTextWidthEm } from '@/services/reports/measureColumn';
+import { estimateTextWidthEm } from '@/domain/estimateTextWidthEm';
 import { FittedText } from '@/ui/FittedText';
 import { layoutStyles } from '@/ui/layoutStyles';
 import { Text } from '@/ui/Text';

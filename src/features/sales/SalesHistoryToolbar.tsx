@@ -37,7 +37,13 @@ export function SalesHistoryToolbar({ filter, onChange }: SalesHistoryToolbarPro
       />
       {filter.businessDate !== undefined && (
         <ChipRow>
-          <Chip icon={X} label={formatDate(filter.businessDate)} isSelected onPress={() => onChange({})} />
+          <Chip
+            icon={X}
+            hint={t('common.remove')}
+            label={formatDate(filter.businessDate)}
+            isSelected
+            onPress={() => onChange({})}
+          />
         </ChipRow>
       )}
       {isScanSheetOpen && <ScanSheet onScan={setQuery} onClose={() => setIsScanSheetOpen(false)} />}

@@ -32,8 +32,8 @@ export function Register() {
   const { width } = useWindowDimensions();
   const [view, setView] = useState<'tiles' | 'cart' | 'camera'>('cart');
   const [query, setQuery] = useState('');
-  const [sheet, openSheet] = useState<SellSheet | null>(null);
-  const { unsoldScan, dismissUnsoldScan, addLine, addProduct, addCode } = useCartEntry(openSheet);
+  const [sheet, setSheet] = useState<SellSheet | null>(null);
+  const { unsoldScan, dismissUnsoldScan, addLine, addProduct, addCode } = useCartEntry(setSheet);
   const hasLines = useCartState(({ cart }) => cart.lines.length > 0);
   const completedSale = useCartState((state) => state.completedSale);
   useWakeLock(hasLines);
@@ -75,17 +75,17 @@ export function Register() {
       return (
         <SellSearchResults
           query={query}
-          openSheet={openSheet}
+          setSheet={setSheet}
           addProduct={addProduct}
           onFinish={finishSearch}
         />
       );
-    if (isCartVisible && !hasTwoColumns) return <CartPanel openSheet={openSheet} />;
+    if (isCartVisible && !hasTwoColumns) return <CartPanel setSheet={setSheet} />;
     return (
       <TileGrid
         width={hasTwoColumns ? width - CART_COLUMN_WIDTH : width}
         onSelect={selectTile}
-        openSheet={openSheet}
+        setSheet={setSheet}
       />
     );
   }
@@ -98,7 +98,7 @@ export function Register() {
             value={query}
             onChange={setQuery}
             onCode={addTypedCode}
-            isScannerPaused={sheet !== null}
+
             trailing={
               <IconButton
                 variant="primary"
@@ -109,22 +109,22 @@ export function Register() {
             }
           />
           {isCameraOpen && !isSearching && (
-            <CartScanner onScan={addCode} isPaused={sheet !== null} hasUnsoldScan={unsoldScan !== null} />
+            <CartScanner onScan={addCode} hasUnsoldScan={unsoldScan !== null} />
           )}
           {unsoldScan && !isSearching && (
-            <UnsoldScanNotice scan={unsoldScan} openSheet={openSheet} addCode={addCode} />
+            <UnsoldScanNotice scan={unsoldScan} setSheet={setSheet} addCode={addCode} />
           )}
           {completedSale && !isSearching && (
             <CompletedSaleBanner
               sale={completedSale}
-              onShowReceipt={() => openSheet({ type: 'receipt', saleId: completedSale.saleId })}
+              onShowReceipt={() => setSheet({ type: 'receipt', saleId: completedSale.saleId })}
             />
           )}
         </ScreenToolbar>
         {renderContent()}
         {!hasTwoColumns && (
           <CartFooter
-            openSheet={openSheet}
+            setSheet={setSheet}
             viewToggle={
               isCameraOpen
                 ? undefined
@@ -135,11 +135,11 @@ export function Register() {
       </View>
       {hasTwoColumns && (
         <View style={styles.cartColumn}>
-          <CartPanel openSheet={openSheet} />
-          <CartFooter openSheet={openSheet} />
+          <CartPanel setSheet={setSheet} />
+          <CartFooter setSheet={setSheet} />
         </View>
       )}
-      {sheet && <SellSheets sheet={sheet} openSheet={openSheet} addLine={addLine} addCode={addCode} />}
+      {sheet && <SellSheets sheet={sheet} setSheet={setSheet} addLine={addLine} addCode={addCode} />}
     </View>
   );
 }

@@ -206,10 +206,11 @@ describe('cart', () => {
 test.each([
   ['Edit Milk', 'Milk'],
   ['Discount', 'Discount on the sale'],
-])('reports a handheld scan during the sheet that "%s" opens', async (buttonLabel, sheetTitle) => {
+  ['Charge', 'Payment'],
+])('reports a handheld scan after a press on "%s"', async (buttonLabel, expectedTitle) => {
   await renderAndScan(MILK_BARCODE);
   await pressButton(buttonLabel);
-  await screen.findByRole('heading', { name: sheetTitle });
+  await screen.findByRole('heading', { name: expectedTitle });
 
   await fireEvent(screen.getByLabelText('Handheld scanner input'), 'submitEditing', {
     nativeEvent: { text: MILK_BARCODE },

@@ -2,7 +2,7 @@ import { useIsOwner } from '@/components/contexts';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
 import { ProductIcon } from '@/components/product/ProductIcon';
 import { ProductSearchResults } from '@/components/product/ProductSearchResults';
-import { extractTypedBarcode } from '@/domain/barcode';
+import { parseProductQuery } from '@/domain/barcode';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { calculateLineAmount } from '@/domain/salePricing';
 import { formatLineName } from '@/i18n/formatLineName';
@@ -14,20 +14,20 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { ScrollContent } from '@/ui/ScrollContent';
 
-import type { OpenSellSheet } from './SellSheets';
+import type { SetSellSheet } from './SellSheets';
 import { useAmountLine } from './useAmountLine';
 
 interface SellSearchResultsProps {
   query: string;
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
   addProduct: (product: ProductSummary, line?: NewCartLine) => void;
   onFinish: () => void;
 }
 
-export function SellSearchResults({ query, openSheet, addProduct, onFinish }: SellSearchResultsProps) {
+export function SellSearchResults({ query, setSheet, addProduct, onFinish }: SellSearchResultsProps) {
   const { t, formatMoney, formatQuantity } = useLocalization();
   const isOwner = useIsOwner();
-  const startAmountLine = useAmountLine(openSheet);
+  const startAmountLine = useAmountLine(setSheet);
   const { data: match } = useServiceQuery(resolveTypedCode, { query });
 
   function selectProduct(product: ProductSummary, line?: NewCartLine) {
@@ -38,10 +38,7 @@ export function SellSearchResults({ query, openSheet, addProduct, onFinish }: Se
   function sellUnlistedProduct() {
     onFinish();
     if (!isOwner) return startAmountLine();
-    const barcode = extractTypedBarcode(query);
-    openSheet(
-      barcode === null ? { type: 'newProduct', initialName: query.trim() } : { type: 'newProduct', barcode },
-    );
+    setSheet({ type: 'newProduct', ...parseProductQuery(query) });
   }
 
   // A typed pack barcode or scale label sells what a scan of it would.

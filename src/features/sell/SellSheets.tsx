@@ -1,5 +1,6 @@
 import { QuickProductSheet } from '@/components/product/QuickProductSheet';
 import { ReceiptSheet } from '@/components/receipt/ReceiptSheet';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import type { CartLine, Discount, NewCartLine } from '@/domain/cart/Cart';
 import { createCartLine } from '@/domain/cart/createCartLine';
 import { priceCart } from '@/domain/cart/priceCart';
@@ -13,7 +14,6 @@ import { HeldCartsSheet } from './sheets/HeldCartsSheet';
 import { LineMenuSheet } from './sheets/LineMenuSheet';
 import { PriceSheet } from './sheets/PriceSheet';
 import { QuantitySheet } from './sheets/QuantitySheet';
-import { ScanRefusalInput } from './sheets/ScanRefusalInput';
 
 export type SellSheet =
   | { type: 'quantity' | 'price'; line: CartLine | NewCartLine }
@@ -23,20 +23,20 @@ export type SellSheet =
   | { type: 'receipt'; saleId: string };
 
 /** Null closes the open sheet. */
-export type OpenSellSheet = (sheet: SellSheet | null) => void;
+export type SetSellSheet = (sheet: SellSheet | null) => void;
 
 interface SellSheetsProps {
   sheet: SellSheet;
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
   addLine: (line: NewCartLine) => void;
   addCode: (code: string) => Promise<void>;
 }
 
-export function SellSheets({ sheet, openSheet, addLine, addCode }: SellSheetsProps) {
+export function SellSheets({ sheet, setSheet, addLine, addCode }: SellSheetsProps) {
   const { t } = useLocalization();
   const store = useCartStore();
   const cart = useCartState((state) => state.cart);
-  const closeSheet = () => openSheet(null);
+  const closeSheet = () => setSheet(null);
 
   async function saveLine(line: CartLine | NewCartLine, patch: Partial<NewCartLine>) {
     if ('id' in line) await store.updateLine(line.id, patch);
@@ -63,7 +63,7 @@ export function SellSheets({ sheet, openSheet, addLine, addCode }: SellSheetsPro
       );
     }
     case 'lineMenu':
-      return <LineMenuSheet line={sheet.line} openSheet={openSheet} />;
+      return <LineMenuSheet line={sheet.line} setSheet={setSheet} />;
     case 'lineDiscount':
       return (
         <DiscountSheet

@@ -9,7 +9,7 @@ import type { ProductSummary } from '@/services/catalog/productSummary';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
 import { useCartStore } from './cart/CartProvider';
-import type { OpenSellSheet } from './SellSheets';
+import type { SetSellSheet } from './SellSheets';
 
 /** A scanned code that added nothing to the cart. */
 export interface UnsoldScan {
@@ -18,7 +18,7 @@ export interface UnsoldScan {
 }
 
 /** Turns a tile, a search result or a scanned code into a cart line, asking for a missing price or weight. */
-export function useCartEntry(openSheet: OpenSellSheet) {
+export function useCartEntry(setSheet: SetSellSheet) {
   const { haptics } = useDependencies();
   const context = useServiceContext();
   const store = useCartStore();
@@ -28,21 +28,21 @@ export function useCartEntry(openSheet: OpenSellSheet) {
   /** A line with quantity 0 has not been weighed yet. */
   const addLine = useCallback(
     (line: NewCartLine) => {
-      if (line.quantity === 0) return openSheet({ type: 'quantity', line });
+      if (line.quantity === 0) return setSheet({ type: 'quantity', line });
       setUnsoldScan(null);
       store.addLine(line).catch(reportError);
     },
-    [openSheet, reportError, store],
+    [setSheet, reportError, store],
   );
 
   const addProduct = useCallback(
     (product: ProductSummary, scannedLine?: NewCartLine) => {
       const line = scannedLine ?? createCartLine(product, product.unit === 'piece' ? {} : { quantity: 0 });
       const hasScannedPrice = scannedLine !== undefined && calculateLineAmount(scannedLine) > 0;
-      if (product.isOpenPrice && !hasScannedPrice) openSheet({ type: 'price', line });
+      if (product.isOpenPrice && !hasScannedPrice) setSheet({ type: 'price', line });
       else addLine(line);
     },
-    [addLine, openSheet],
+    [addLine, setSheet],
   );
 
   async function addCode(code: string) {

@@ -49,7 +49,7 @@ export function CounterSection() {
           icon={Banknote}
           tone="green"
           title={t('settings.cashRounding')}
-          detail={describeRoundingStep(business.cashRoundingStep).label}
+          subtitle={describeRoundingStep(business.cashRoundingStep).label}
           onPress={() => setIsRoundingSheetOpen(true)}
         />
         <NavigationRow

@@ -55,11 +55,18 @@ function PinEntry({ onSubmit }: Pick<PinSheetProps, 'onSubmit'>) {
   );
 }
 
-export function PinSheet({ onSubmit, ...sheetProps }: PinSheetProps) {
+export function PinSheet({ onSubmit, footer, ...sheetProps }: PinSheetProps) {
+  // In the footer, the keypad keeps its position when an error appears or clears.
   return (
-    <Sheet {...sheetProps}>
-      <PinEntry onSubmit={onSubmit} />
-    </Sheet>
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <PinEntry onSubmit={onSubmit} />
+          {footer}
+        </>
+      }
+    />
   );
 }
 

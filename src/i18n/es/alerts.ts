@@ -17,7 +17,7 @@ export const alerts: Translation<typeof source, 'es'> = {
   namesAndMore: '{{names}} y {{unnamedCount}} más',
   promptTitle: 'Que no se te pase nada',
   promptMessage: 'Recibe un aviso a las 09:00 de lo que caduca o se agota.',
-  allow: 'Activar avisos',
+  allow: 'Activar',
   notNow: 'Ahora no',
   permissionDenied: 'Las notificaciones de esta app están desactivadas en el teléfono.',
   badgeHint:

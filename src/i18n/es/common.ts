@@ -20,7 +20,7 @@ export const common: Translation<typeof source, 'es'> = {
   undo: 'Deshacer',
   name: 'Nombre',
   note: 'Nota',
-  none: 'Ninguno',
+  none: 'Ninguna',
   optional: 'Opcional',
   quantity: 'Cantidad',
   total: 'Total',

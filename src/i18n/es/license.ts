@@ -20,8 +20,8 @@ export const license: Translation<typeof source, 'es'> = {
     documentsDetail: 'Listos para tu contador',
   },
   purchase: 'Obtener Pro',
-  restore: 'Restaurar compras',
-  enterKey: 'Introducir clave',
+  restore: 'Restaurar compra',
+  enterKey: 'Usar clave',
   key: 'Clave de licencia',
   notOwnedAfter: {
     purchase: 'Tras pagar recibirás una clave. Toca su enlace o pégala en «Introducir clave».',

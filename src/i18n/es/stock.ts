@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const stock: Translation<typeof source, 'es'> = {
   search: 'Nombre o código',
   addProduct: 'Añadir producto',
-  addAsNewProduct: 'Añadir como producto nuevo',
+  addAsNewProduct: 'Añadir producto',
   importProducts: 'Importar hoja de cálculo',
   suppliers: 'Proveedores',
   clearFilters: 'Quitar filtros',

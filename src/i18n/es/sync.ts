@@ -87,7 +87,7 @@ export const sync: Translation<typeof source, 'es'> = {
   devices: {
     roles: {
       owner: 'Dueño',
-      staff: 'Personal',
+      staff: 'Empleado',
       removed: 'Quitado',
     },
     thisPhone: 'Este teléfono',

@@ -5,7 +5,7 @@ import type { ProductSummary } from './productSummary';
 
 export type ProductCursor = Pick<ProductSummary, 'searchText' | 'id'>;
 
-export function followsCursor({ searchText, id }: ProductCursor): RawBuilder<SqlBool> {
+export function buildCursorCondition({ searchText, id }: ProductCursor): RawBuilder<SqlBool> {
   return sql`(product.searchText, product.id) > (${searchText}, ${id})`;
 }
 
@@ -14,7 +14,7 @@ export async function fetchProductPage<Schema, Table extends keyof Schema, Row e
   productQuery: SelectQueryBuilder<Schema, Table, Row>,
   cursor: ProductCursor | null | undefined,
 ) {
-  const remainingProducts = cursor ? productQuery.where(followsCursor(cursor)) : productQuery;
+  const remainingProducts = cursor ? productQuery.where(buildCursorCondition(cursor)) : productQuery;
   const rows = await remainingProducts
     .orderBy(sql`product.searchText, product.id`)
     .limit(PAGE_LIMIT)

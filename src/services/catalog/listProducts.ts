@@ -5,7 +5,7 @@ import type { StockFilter } from '@/domain/stockStatus';
 import { getCurrentDate } from '../getCurrentDate';
 import { PAGE_LIMIT, type Page } from '../paging';
 import type { ServiceContext } from '../ServiceContext';
-import { fetchProductPage, followsCursor, type ProductCursor } from './fetchProductPage';
+import { fetchProductPage, buildCursorCondition, type ProductCursor } from './fetchProductPage';
 import { planProductSearch } from './planProductSearch';
 import { selectProductSummaries, type ProductSummary } from './productSummary';
 import { buildStockFilterConditions, IS_ACTIVE_BY_PRIMARY_KEY } from '../stock/buildStockFilterConditions';
@@ -32,7 +32,7 @@ function buildListCondition(
       : [IS_ACTIVE_BY_PRIMARY_KEY, buildStockFilterConditions(getCurrentDate(clock))[filter]];
   if (categoryId) conditions.push(sql`product.categoryId = ${categoryId}`);
   if (isFavorite) conditions.push(sql`product.isFavorite = 1`);
-  if (cursor) conditions.push(followsCursor(cursor));
+  if (cursor) conditions.push(buildCursorCondition(cursor));
   return sql.join(conditions, sql` and `);
 }
 
@@ -41,19 +41,19 @@ export async function listProducts(
   context: ServiceContext,
   input: ListProductsInput,
 ): Promise<Page<ProductSummary, ProductCursor>> {
-  const isListed = buildListCondition(context, input);
+  const listCondition = buildListCondition(context, input);
   const search = await planProductSearch(context.database, input.query ?? '');
   // The first branch reads only a covering index. An `or` in place of the union would double its time.
-  const isCandidate = sql<SqlBool>`product.id in (
+  const candidateCondition = sql<SqlBool>`product.id in (
     select id from (
       select product.id from product ${JOIN_STOCK_LEVEL}
-      where ${isListed} and ${search.condition}
+      where ${listCondition} and ${search.condition}
       order by product.searchText, product.id limit ${PAGE_LIMIT}
     )
     union all
     select product.id from json_each(${JSON.stringify(search.productIds)}) as barcodeMatch
     cross join product on product.id = barcodeMatch.value ${JOIN_STOCK_LEVEL}
-    where ${isListed}
+    where ${listCondition}
   )`;
-  return fetchProductPage(selectProductSummaries(context.database).where(isCandidate), input.cursor);
+  return fetchProductPage(selectProductSummaries(context.database).where(candidateCondition), input.cursor);
 }

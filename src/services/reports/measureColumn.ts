@@ -1,20 +1,11 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { estimateTextWidthEm } from '@/domain/estimateTextWidthEm';
 import type { Localization } from '@/i18n/createLocalization';
 
 import { formatTableCell } from './formatReportValue';
 import type { ReportRow } from './Report';
 import { COLUMN_KINDS, type ReportColumn } from './reportColumns';
-
-const CHARACTER_WIDTH_EM = 0.62;
-const UPPERCASE_EXTRA_WIDTH_EM = 0.12;
-
-/** Returns a generous estimate of the width of text in multiples of the font size. */
-export function estimateTextWidthEm(text: string): number {
-  const characterCount = text.replace(/[\u2066-\u2069]/g, '').length;
-  const uppercaseCount = text.match(/\p{Lu}/gu)?.length ?? 0;
-  return characterCount * CHARACTER_WIDTH_EM + uppercaseCount * UPPERCASE_EXTRA_WIDTH_EM;
-}
 
 /** Returns the rows that may be the widest, so that a long table formats few cells. */
 function selectCandidateRows(rows: readonly ReportRow[], column: ReportColumn): ReportRow[] {

@@ -4,12 +4,13 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listMonthWeeks, type CalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/useLocalization';
 
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
@@ -28,7 +29,8 @@ interface DateSheetProps {
   /** The caller closes the sheet. */
   onSelect: (date: CalendarDate) => unknown;
   onClose: () => void;
-  footer?: ReactNode;
+  /** Offers to remove the date. The caller closes the sheet. */
+  onClear?: () => void;
 }
 
 export function DateSheet({
@@ -37,12 +39,13 @@ export function DateSheet({
   minimumDate,
   maximumDate,
   onSelect,
+  onClear,
   ...props
 }: DateSheetProps) {
   const theme = useTheme();
-  const { t, language, formatDate, formatDatePattern } = useLocalization();
+  const { t, language, firstWeekday, formatDate, formatDatePattern } = useLocalization();
   const [visibleDate, setVisibleDate] = useState(value ?? currentDate);
-  const weeks = listMonthWeeks(visibleDate);
+  const weeks = listMonthWeeks(visibleDate, firstWeekday);
 
   function renderPager(unit: 'Month' | 'Year', monthCount: number, pattern: string) {
     const shiftMonths = (offset: number) =>
@@ -90,7 +93,13 @@ export function DateSheet({
   }
 
   return (
-    <Sheet {...props}>
+    <Sheet
+      {...props}
+      footer={
+        onClear &&
+        value !== null && <Button label={t('common.remove')} variant="secondary" onPress={onClear} />
+      }
+    >
       <View style={layoutStyles.wrappingRow}>
         {renderPager('Month', 1, 'LLL')}
         {renderPager('Year', 12, 'yyyy')}

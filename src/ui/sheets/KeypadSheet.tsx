@@ -7,6 +7,9 @@ import { Keypad } from '../keypad/Keypad';
 import { KeypadDisplay } from '../keypad/KeypadDisplay';
 import type { KeypadInput } from '../keypad/useKeypadInput';
 
+/** With a hardware keyboard or scanner, iPadOS reports its shortcut bar as a keyboard. */
+const MAXIMUM_SHORTCUT_BAR_HEIGHT = 100;
+
 export interface KeypadSheetProps {
   title: string;
   input: KeypadInput;
@@ -27,20 +30,26 @@ export function KeypadSheet({
   input,
   caption,
   submitLabel,
-  canSubmit = input.value !== null,
+  canSubmit,
   onSubmit,
   children,
   ...props
 }: KeypadSheetProps) {
   // The system keyboard replaces the keypad while a text field among children has focus.
-  const isSystemKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isSystemKeyboardVisible = useKeyboardState(
+    (state) => state.isVisible && state.height > MAXIMUM_SHORTCUT_BAR_HEIGHT,
+  );
   return (
     <Sheet
       {...props}
       footer={
         <>
           {!isSystemKeyboardVisible && <Keypad input={input} />}
-          <Button label={submitLabel} disabled={!canSubmit} onPress={() => onSubmit(input.value ?? 0)} />
+          <Button
+            label={submitLabel}
+            disabled={!(canSubmit ?? input.value !== null)}
+            onPress={() => onSubmit(input.value ?? 0)}
+          />
         </>
       }
     >

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/i18n/useLocalization';
 
+import { useSheetRegistration } from './openSheetCount';
 import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
 import { Notice } from '../Notice';
@@ -19,7 +20,7 @@ import { useSheetTransition } from './useSheetTransition';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   /** Uses the full height and leaves scrolling and margins to children, for a virtualized list. */
@@ -47,6 +48,7 @@ export function Sheet({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const transition = useSheetTransition(requestDismissal);
+  useSheetRegistration();
 
   function requestDismissal() {
     if (!hasUnsavedChanges) return transition.slideOut(onClose);
@@ -83,6 +85,7 @@ export function Sheet({
       >
         <Animated.View
           aria-modal
+          onTouchStart={() => setErrorMessage(null)}
           onAccessibilityEscape={requestDismissal}
           style={[
             styles.sheet,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useCommand } from '@/components/data/useCommand';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import { useLocalization } from '@/i18n/useLocalization';
 import {
   addCountedQuantity,
@@ -75,6 +76,7 @@ export function CountQuantitySheet({
           <IconButton icon={Trash} label={t('common.remove')} onPress={removeCount} />
         </View>
       )}
+      <ScanRefusalInput />
     </KeypadSheet>
   );
 }

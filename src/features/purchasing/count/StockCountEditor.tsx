@@ -27,7 +27,7 @@ export function StockCountEditor({ progress }: { progress: StockCountProgress })
     <>
       <ProductEntry
         canCreateProduct
-        isPaused={selection !== null}
+
         onAddQuantity={addQuantity}
         onSelectProduct={selectProduct}
       >

@@ -29,11 +29,10 @@ const NEW_LINE = {
 interface DeliveryDraftEditorProps {
   documentType: DeliveryDocumentType;
   draft: DeliveryDraftSummary;
-  isPaused: boolean;
   onContinue: () => unknown;
 }
 
-export function DeliveryDraftEditor({ documentType, draft, isPaused, onContinue }: DeliveryDraftEditorProps) {
+export function DeliveryDraftEditor({ documentType, draft, onContinue }: DeliveryDraftEditorProps) {
   const { draftId, isVatIncluded } = draft;
   const { t, formatMoney } = useLocalization();
   const context = useServiceContext();
@@ -53,7 +52,7 @@ export function DeliveryDraftEditor({ documentType, draft, isPaused, onContinue 
     <>
       <ProductEntry
         canCreateProduct={documentType === 'delivery'}
-        isPaused={isPaused || editedLine !== null}
+
         onAddQuantity={(scan) => addQuantity({ ...scan, draftId })}
         onSelectProduct={(product) => openNewLine(product.id)}
       >

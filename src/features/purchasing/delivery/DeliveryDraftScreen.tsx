@@ -76,7 +76,7 @@ export function DeliveryDraftScreen({
             <DeliveryDraftEditor
               documentType={documentType}
               draft={draft}
-              isPaused={isConfirming}
+
               onContinue={openConfirmation}
             />
             {isConfirming && hasLines && (

@@ -4,6 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 
 import { useCommand } from '@/components/data/useCommand';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import { useLocalization } from '@/i18n/useLocalization';
 import { removeDeliveryDraftLine, type DeliveryDraftLine } from '@/services/deliveries/deliveryDraftLines';
 import { Button } from '@/ui/Button';
@@ -79,6 +80,7 @@ export function DeliveryLineSheet({ initialLine, terms, onSave, onClose }: Deliv
           <ExpiryDateChip value={editor.line.expiryDate} onChange={editor.setExpiryDate} />
         )}
       </ChipRow>
+      <ScanRefusalInput />
     </Sheet>
   );
 }

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useCurrentDate } from '@/components/contexts';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/useLocalization';
-import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { DateSheet } from '@/ui/sheets/DateSheet';
 
@@ -38,11 +37,7 @@ export function ExpiryDateChip({ value, onChange }: ExpiryDateChipProps) {
           currentDate={currentDate}
           onSelect={selectDate}
           onClose={() => setIsSheetOpen(false)}
-          footer={
-            value !== null && (
-              <Button label={t('common.remove')} variant="secondary" onPress={() => selectDate(null)} />
-            )
-          }
+          onClear={() => selectDate(null)}
         />
       )}
     </>

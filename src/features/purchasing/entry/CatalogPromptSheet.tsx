@@ -1,20 +1,16 @@
 import { useCommand } from '@/components/data/useCommand';
 import { QuickProductSheet } from '@/components/product/QuickProductSheet';
-import { extractTypedBarcode } from '@/domain/barcode';
+import { useProductLimit } from '@/components/product/useProductLimit';
 import { useLocalization } from '@/i18n/useLocalization';
 import { reactivateProduct } from '@/services/catalog/archiveProduct';
 import type { ProductSummary } from '@/services/catalog/productSummary';
-import { ConfirmSheet } from '@/ui/sheets/ConfirmSheet';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/sheets/Sheet';
+import { Text } from '@/ui/Text';
 
 export type CatalogPrompt =
   | { type: 'create'; barcode?: string; initialName?: string }
   | { type: 'reactivate'; product: ProductSummary };
-
-/** A typed barcode becomes the new product's barcode, and any other query its name. */
-export function buildCreationPrompt(query: string): CatalogPrompt {
-  const barcode = extractTypedBarcode(query);
-  return barcode === null ? { type: 'create', initialName: query.trim() } : { type: 'create', barcode };
-}
 
 interface CatalogPromptSheetProps {
   prompt: CatalogPrompt;
@@ -26,6 +22,7 @@ interface CatalogPromptSheetProps {
 export function CatalogPromptSheet({ prompt, onSelect, onClose }: CatalogPromptSheetProps) {
   const { t } = useLocalization();
   const restoreProduct = useCommand(reactivateProduct);
+  const { runWithinLimit, upgradeSheet } = useProductLimit();
 
   async function confirmReactivation(productId: string) {
     const product = await restoreProduct({ productId });
@@ -40,12 +37,18 @@ export function CatalogPromptSheet({ prompt, onSelect, onClose }: CatalogPromptS
     );
   }
   return (
-    <ConfirmSheet
+    <Sheet
       title={prompt.product.name}
-      message={t('purchasing.reactivateMessage')}
-      confirmLabel={t('purchasing.reactivate')}
-      onConfirm={() => confirmReactivation(prompt.product.id)}
       onClose={onClose}
-    />
+      footer={
+        <Button
+          label={t('purchasing.reactivate')}
+          onPress={() => runWithinLimit(() => confirmReactivation(prompt.product.id))}
+        />
+      }
+    >
+      <Text>{t('purchasing.reactivateMessage')}</Text>
+      {upgradeSheet}
+    </Sheet>
   );
 }

@@ -10,13 +10,15 @@ import { ProductScanner } from '@/components/scanner/ProductScanner';
 import { ProductSearchField } from '@/components/scanner/ProductSearchField';
 import { ScreenToolbar } from '@/components/screen/ScreenToolbar';
 import { useWakeLock } from '@/components/useWakeLock';
+import { parseProductQuery } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { ProductSummary } from '@/services/catalog/productSummary';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { useIsAnySheetOpen } from '@/ui/sheets/openSheetCount';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
-import { buildCreationPrompt, CatalogPromptSheet, type CatalogPrompt } from './CatalogPromptSheet';
+import { CatalogPromptSheet, type CatalogPrompt } from './CatalogPromptSheet';
 import { useProductScans, type ProductScanOptions } from './useProductScans';
 
 interface ProductEntryProps extends ProductScanOptions {
@@ -34,7 +36,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
   const [prompt, setPrompt] = useState<CatalogPrompt | null>(null);
   const { caption, handleScan } = useProductScans(scanOptions, setPrompt);
   const isCameraVisible = isCameraEnabled && query === '';
-  const isSheetOpen = scanOptions.isPaused || prompt !== null;
+  const isSheetOpen = useIsAnySheetOpen();
   useWakeLock(isScreenFocused && isCameraVisible);
 
   function closeSearch() {
@@ -69,7 +71,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
     <Button
       icon={Plus}
       label={t('sell.createProduct')}
-      onPress={() => setPrompt(buildCreationPrompt(query))}
+      onPress={() => setPrompt({ type: 'create', ...parseProductQuery(query) })}
     />
   );
 
@@ -80,7 +82,7 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
           value={query}
           onChange={setQuery}
           onCode={submitTypedCode}
-          isScannerPaused={isSheetOpen}
+
           trailing={cameraButton}
         />
         {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}

@@ -6,14 +6,13 @@ import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import { useLocalization } from '@/i18n/useLocalization';
 import { resolveSaleCode } from '@/services/cart/resolveSaleCode';
 import type { ProductSummary } from '@/services/catalog/productSummary';
+import { useIsAnySheetOpen } from '@/ui/sheets/openSheetCount';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { CatalogPrompt } from './CatalogPromptSheet';
 
 export interface ProductScanOptions {
   canCreateProduct: boolean;
-  /** True while one of the caller's sheets covers the camera. */
-  isPaused: boolean;
   /** Adds a scanned unit, pack or scale label, and resolves to the product's new quantity. */
   onAddQuantity: (input: { productId: string; quantity: Quantity }) => Promise<Quantity>;
   /** Asks for the quantity of a product that was searched, created, or is sold by weight or volume. */
@@ -22,15 +21,16 @@ export interface ProductScanOptions {
 
 /** Resolves each scanned code to a quantity, a request for a quantity, or a catalog prompt. */
 export function useProductScans(
-  { canCreateProduct, isPaused, onAddQuantity, onSelectProduct }: ProductScanOptions,
+  { canCreateProduct, onAddQuantity, onSelectProduct }: ProductScanOptions,
   onPrompt: (prompt: CatalogPrompt) => void,
 ) {
   const { t, formatQuantity } = useLocalization();
   const context = useServiceContext();
   const { haptics } = useDependencies();
+  const isSheetOpen = useIsAnySheetOpen();
   const [caption, setCaption] = useState<CameraCaptionProps | null>(null);
   // The sheet may change the quantity that caption states.
-  if (isPaused && caption) setCaption(null);
+  if (isSheetOpen && caption) setCaption(null);
   useAnnouncement(caption?.message ?? null);
 
   function handleUnknownCode(barcode: string) {

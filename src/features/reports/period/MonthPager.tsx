@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
@@ -28,7 +29,7 @@ export function MonthPager({ month, disabled, onChange }: MonthPagerProps) {
         onPress={() => onChange(getMonthRange(month.startDate, -1))}
       />
       <Text variant="subtitle" align="center" style={layoutStyles.fill}>
-        {formatDatePattern(month.startDate, 'LLLL yyyy')}
+        {upperFirst(formatDatePattern(month.startDate, 'LLLL yyyy'))}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -21,15 +21,15 @@ import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useCartState, useCartStore } from './CartProvider';
-import type { OpenSellSheet } from '../SellSheets';
+import type { SetSellSheet } from '../SellSheets';
 
 interface CartFooterProps {
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
   /** Omitted where the cart is always visible. */
   viewToggle?: { isCartVisible: boolean; onPress: () => void };
 }
 
-export function CartFooter({ openSheet, viewToggle }: CartFooterProps) {
+export function CartFooter({ setSheet, viewToggle }: CartFooterProps) {
   const theme = useTheme();
   const { t, formatMoney } = useLocalization();
   const navigation = useNavigation();
@@ -59,7 +59,7 @@ export function CartFooter({ openSheet, viewToggle }: CartFooterProps) {
           variant="secondary"
           icon={Pause}
           label={t('sell.heldCartCount', { count: heldCarts.length })}
-          onPress={() => openSheet({ type: 'heldCarts' })}
+          onPress={() => setSheet({ type: 'heldCarts' })}
         />
       )}
       {hasLines && (

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,24 +12,27 @@ import { Touchable } from '@/ui/Touchable';
 import { useIsNarrowScreen } from '@/ui/useIsNarrowScreen';
 
 import { QuantityStepper } from './QuantityStepper';
-import { StockWarning } from './StockWarning';
-import type { OpenSellSheet } from '../SellSheets';
+import { useStockWarning } from './useStockWarning';
+import type { SetSellSheet } from '../SellSheets';
 
 const MINIMUM_NAME_WIDTH = 76;
 const PRICE_CHARACTER_WIDTH = 8;
 
 export const CartLineRow = memo(function CartLineRow({
   line,
-  openSheet,
+  setSheet,
 }: {
   line: CartLine;
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
 }) {
   const { t, formatMoney, formatUnitPrice } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
   const name = formatLineName(line, t);
   const discountAmount = calculateLineDiscount(line);
+  const discountText = discountAmount > 0 && formatMoney(-discountAmount);
+  const priceText = formatUnitPrice(line.unitPrice, line.unit);
+  const stockWarning = useStockWarning(line.productId);
   // When the unit price does not fit beside the stepper, the stepper and the total move to a second row.
   const descriptionWidth = Math.max(
     MINIMUM_NAME_WIDTH,
@@ -38,20 +42,21 @@ export const CartLineRow = memo(function CartLineRow({
     <View style={styles.row}>
       <Touchable
         label={t('sell.editLine', { name })}
-        onPress={() => openSheet({ type: 'lineMenu', line })}
+        aria-valuetext={compact([priceText, discountText, stockWarning?.label]).join(', ')}
+        onPress={() => setSheet({ type: 'lineMenu', line })}
         style={[styles.description, { flexBasis: descriptionWidth * fontScale }]}
       >
         <Text weight={500} numberOfLines={2}>
           {name}
         </Text>
         <View style={styles.details}>
-          <Text variant="secondary">{formatUnitPrice(line.unitPrice, line.unit)}</Text>
-          {discountAmount > 0 && <Badge tone="green" label={formatMoney(-discountAmount)} />}
-          {line.productId !== null && <StockWarning productId={line.productId} />}
+          <Text variant="secondary">{priceText}</Text>
+          {discountText && <Badge tone="green" label={discountText} />}
+          {stockWarning && <Badge {...stockWarning} />}
         </View>
       </Touchable>
       <View style={isNarrowScreen ? styles.stackedFigures : styles.figures}>
-        <QuantityStepper line={line} onEdit={() => openSheet({ type: 'quantity', line })} />
+        <QuantityStepper line={line} onEdit={() => setSheet({ type: 'quantity', line })} />
         <Text weight={600} align="end" style={styles.total}>
           {formatMoney(calculateLineSubtotal(line))}
         </Text>

@@ -17,16 +17,16 @@ import { useIsNarrowScreen } from '@/ui/useIsNarrowScreen';
 import { CartLineRow } from './CartLineRow';
 import { useCartState, useCartStore } from './CartProvider';
 import { useSwitchCart } from './useSwitchCart';
-import type { OpenSellSheet } from '../SellSheets';
+import type { SetSellSheet } from '../SellSheets';
 
-export function CartPanel({ openSheet }: { openSheet: OpenSellSheet }) {
+export function CartPanel({ setSheet }: { setSheet: SetSellSheet }) {
   const theme = useTheme();
   const { t, formatMoney } = useLocalization();
   const isNarrowScreen = useIsNarrowScreen();
   const store = useCartStore();
   const cart = useCartState((state) => state.cart);
   const switchCart = useSwitchCart();
-  const editDiscount = () => openSheet({ type: 'cartDiscount' });
+  const editDiscount = () => setSheet({ type: 'cartDiscount' });
 
   if (cart.lines.length === 0) {
     return (
@@ -43,7 +43,7 @@ export function CartPanel({ openSheet }: { openSheet: OpenSellSheet }) {
       </SectionTitle>
       <RowGroup>
         {cart.lines.map((line) => (
-          <CartLineRow key={line.id} line={line} openSheet={openSheet} />
+          <CartLineRow key={line.id} line={line} setSheet={setSheet} />
         ))}
         {cart.discount && (
           <ListRow

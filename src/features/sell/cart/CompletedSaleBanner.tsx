@@ -10,6 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useIsNarrowScreen } from '@/ui/useIsNarrowScreen';
 
 import type { CompletedSale } from './CartStore';
 
@@ -22,6 +23,7 @@ export function CompletedSaleBanner({
 }) {
   const colors = useTheme().tones.green;
   const { t } = useLocalization();
+  const isNarrowScreen = useIsNarrowScreen();
   const change = calculateChange(payments);
   const title = change > 0 ? t('sell.changeAmount', { change }) : t('sell.saleCompleted');
   const [firstPayment, secondPayment] = payments;
@@ -30,7 +32,7 @@ export function CompletedSaleBanner({
 
   return (
     <Card style={[styles.banner, { backgroundColor: colors.fill }]}>
-      <Icon icon={CircleCheck} size={30} color={colors.text} />
+      {!isNarrowScreen && <Icon icon={CircleCheck} size={30} color={colors.text} />}
       <View style={styles.texts}>
         <Text variant="subtitle" color={colors.text}>
           {title}

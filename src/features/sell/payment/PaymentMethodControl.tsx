@@ -31,6 +31,7 @@ export function PaymentMethodControl({
             <Chip
               key={index}
               icon={X}
+              hint={t('common.remove')}
               label={`${t(`common.paymentMethods.${tender.method}`)} ${formatMoney(tender.amount)}`}
               onPress={() => entry.removePart(tender)}
             />

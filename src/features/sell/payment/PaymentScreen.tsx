@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit/math';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
@@ -8,6 +9,7 @@ import { CustomerPickerSheet } from '@/components/customer/CustomerPickerSheet';
 import { useRefreshQueries } from '@/components/data/useRefreshQueries';
 import type { ScreenProps } from '@/components/navigation/Routes';
 import { PAYMENT_METHOD_APPEARANCE } from '@/components/paymentMethodAppearance';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { priceCart } from '@/domain/cart/priceCart';
@@ -37,6 +39,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   const { t, formatMoney } = useLocalization();
   const { haptics } = useDependencies();
   const isShortScreen = useIsShortScreen();
+  const isScreenFocused = useIsFocused();
   const store = useCartStore();
   const context = useServiceContext();
   const refreshQueries = useRefreshQueries();
@@ -60,12 +63,9 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
   }
 
   async function completeSale(isCreditLimitConfirmed: boolean) {
+    const customerId = creditAmount > 0 ? customer?.id : null;
     try {
-      await sellCart(context, cart, {
-        payments,
-        customerId: creditAmount > 0 ? customer?.id : null,
-        isCreditLimitConfirmed,
-      });
+      await sellCart(context, cart, { payments, customerId, isCreditLimitConfirmed });
     } catch (error) {
       if (hasErrorCode(error, 'creditLimitExceeded')) return setOpenSheet('creditLimit');
       throw error;
@@ -107,10 +107,11 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
     );
   }
 
+  const isTotalInTitle = hasKeypad && (isShortScreen || entry.earlierTenders.length > 0);
   const title = t(entry.isSplit ? 'sell.splitPayment' : 'sell.payment');
   return (
     <Screen
-      title={isShortScreen && hasKeypad ? `${title} · ${formatMoney(total + roundingAmount)}` : title}
+      title={isTotalInTitle ? `${title} · ${formatMoney(total + roundingAmount)}` : title}
       headerKind="close"
       actions={
         <IconButton
@@ -121,7 +122,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
       }
     >
       <ScrollContent>
-        {!(isShortScreen && hasKeypad) && (
+        {!isTotalInTitle && (
           <PaymentTotal total={total} vatTotal={vatTotal} roundingAmount={roundingAmount} />
         )}
         <PaymentMethodControl
@@ -152,6 +153,7 @@ export function PaymentScreen({ navigation }: ScreenProps<'Payment'>) {
         {hasKeypad && <Keypad input={entry.input} />}
         {renderPrimaryAction()}
       </ScreenFooter>
+      {openSheet === null && isScreenFocused && <ScanRefusalInput />}
       {openSheet === 'customer' && (
         <CustomerPickerSheet
           onSelect={(selectedCustomer) => {

@@ -7,27 +7,27 @@ import { reactivateProduct } from '@/services/catalog/archiveProduct';
 import { Notice } from '@/ui/Notice';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
-import type { OpenSellSheet } from '../SellSheets';
+import type { SetSellSheet } from '../SellSheets';
 import { useAmountLine } from '../useAmountLine';
 import type { UnsoldScan } from '../useCartEntry';
 
 interface UnsoldScanNoticeProps {
   scan: UnsoldScan;
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
   addCode: (code: string) => Promise<void>;
 }
 
 /** Offers the next step without blocking the next scan. */
 export function UnsoldScanNotice({
   scan: { code, archivedProduct },
-  openSheet,
+  setSheet,
   addCode,
 }: UnsoldScanNoticeProps) {
   const { t } = useLocalization();
   const isOwner = useIsOwner();
-  const reactivate = useCommand(reactivateProduct);
+  const restoreProduct = useCommand(reactivateProduct);
   const { runWithinLimit, upgradeSheet } = useProductLimit();
-  const startAmountLine = useAmountLine(openSheet);
+  const startAmountLine = useAmountLine(setSheet);
   const message = archivedProduct
     ? t('sell.productArchived', { name: archivedProduct.name })
     : t('sell.unknownBarcode', { code: isolateLeftToRight(code) });
@@ -38,12 +38,12 @@ export function UnsoldScanNotice({
     if (!archivedProduct)
       return {
         label: t('sell.createProduct'),
-        onPress: () => openSheet({ type: 'newProduct', barcode: code }),
+        onPress: () => setSheet({ type: 'newProduct', barcode: code }),
       };
     return {
       label: t('sell.reactivate'),
       onPress: () =>
-        runWithinLimit(() => reactivate({ productId: archivedProduct.id }).then(() => addCode(code))),
+        runWithinLimit(() => restoreProduct({ productId: archivedProduct.id }).then(() => addCode(code))),
     };
   }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import type { Discount } from '@/domain/cart/Cart';
 import { calculateDiscount } from '@/domain/cart/priceCart';
 import type { Money } from '@/domain/money';
@@ -7,8 +8,6 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
-
-import { ScanRefusalInput } from './ScanRefusalInput';
 
 interface DiscountSheetProps {
   title: string;

@@ -2,6 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 
 import { QueryView } from '@/components/data/QueryView';
 import { useServiceQuery } from '@/components/data/useServiceQuery';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import type { Cart } from '@/domain/cart/Cart';
 import { priceCart } from '@/domain/cart/priceCart';
 import { formatLineName } from '@/i18n/formatLineName';
@@ -12,7 +13,6 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/sheets/Sheet';
 
-import { ScanRefusalInput } from './ScanRefusalInput';
 import { useSwitchCart } from '../cart/useSwitchCart';
 
 export function HeldCartsSheet({ onClose }: { onClose: () => void }) {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import { VatRateChips } from '@/components/form/VatRateChips';
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { formatLineName } from '@/i18n/formatLineName';
 import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
-
-import { ScanRefusalInput } from './ScanRefusalInput';
 
 interface PriceSheetProps {
   line: NewCartLine;

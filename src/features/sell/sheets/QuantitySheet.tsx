@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ScanRefusalInput } from '@/components/scanner/ScanRefusalInput';
 import type { NewCartLine } from '@/domain/cart/Cart';
 import { getFixedAmountFields } from '@/domain/cart/createCartLine';
 import { calculateLineAmount } from '@/domain/salePricing';
@@ -8,8 +9,6 @@ import { useLocalization } from '@/i18n/useLocalization';
 import { useKeypadInput } from '@/ui/keypad/useKeypadInput';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { KeypadSheet } from '@/ui/sheets/KeypadSheet';
-
-import { ScanRefusalInput } from './ScanRefusalInput';
 
 interface QuantitySheetProps {
   line: NewCartLine;

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit/array';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOwner } from '@/components/contexts';
 import { loadNextPage } from '@/components/data/PagedList';
@@ -22,23 +23,25 @@ import { SCREEN_MARGIN } from '@/ui/tokens';
 
 import { ProductTile } from './ProductTile';
 import { Tile, TILE_MARGIN } from './Tile';
-import type { OpenSellSheet } from '../SellSheets';
+import type { SetSellSheet } from '../SellSheets';
 import { useAmountLine } from '../useAmountLine';
 
 const FAVORITES = 'favorites';
 const MINIMUM_COLUMN_WIDTH = 116;
 
+type TileItem = ProductSummary | 'amount' | 'newProduct';
+
 interface TileGridProps {
   width: number;
   onSelect: (product: ProductSummary) => void;
-  openSheet: OpenSellSheet;
+  setSheet: SetSellSheet;
 }
 
-export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: TileGridProps) {
+export const TileGrid = memo(function TileGrid({ width, onSelect, setSheet }: TileGridProps) {
   const { t } = useLocalization();
   const isOwner = useIsOwner();
   const { fontScale } = useWindowDimensions();
-  const startAmountLine = useAmountLine(openSheet);
+  const startAmountLine = useAmountLine(setSheet);
   const favorites = usePagedQuery(listProducts, { isFavorite: true });
   const hasFavorites = favorites.data?.length !== 0;
   const [selectedGroup, setSelectedGroup] = useState<string | null>(FAVORITES);
@@ -47,8 +50,11 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
     listProducts,
     group === FAVORITES ? { isFavorite: true } : { categoryId: group },
   );
+  const canCreateProduct = isOwner && group === null;
+  const actionItems: TileItem[] = canCreateProduct ? ['amount', 'newProduct'] : ['amount'];
+  const columnCount = Math.max(Math.floor(width / (MINIMUM_COLUMN_WIDTH * fontScale)), 2);
 
-  function renderTile(item: ProductSummary | 'amount' | 'newProduct') {
+  function renderTile(item: TileItem) {
     if (item === 'amount') {
       return (
         <Tile
@@ -65,11 +71,24 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
           icon={<IconTile icon={Plus} tone="green" />}
           title={t('sell.newProduct')}
           priceText={t('sell.newProductHint')}
-          onPress={() => openSheet({ type: 'newProduct' })}
+          onPress={() => setSheet({ type: 'newProduct' })}
         />
       );
     }
     return <ProductTile product={item} onSelect={onSelect} />;
+  }
+
+  // FlashList's own columns follow the phone's direction, not the app's.
+  function renderTileRow(items: TileItem[]) {
+    return (
+      <View style={styles.row}>
+        {items.map((item, columnIndex) => (
+          <View key={columnIndex} style={{ width: `${100 / columnCount}%` }}>
+            {renderTile(item)}
+          </View>
+        ))}
+      </View>
+    );
   }
 
   if (favorites.isPending) return <LoadingState />;
@@ -97,11 +116,9 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
       <QueryView query={products}>
         {(rows) => (
           <FlashList
-            data={['amount' as const, ...(isOwner && group === null ? ['newProduct' as const] : []), ...rows]}
-            numColumns={Math.max(Math.floor(width / (MINIMUM_COLUMN_WIDTH * fontScale)), 2)}
-            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-            renderItem={({ item }) => renderTile(item)}
-            ListFooterComponent={isOwner && group === null && rows.length === 0 ? firstUseHint : null}
+            data={chunk([...actionItems, ...rows], columnCount)}
+            renderItem={({ item }) => renderTileRow(item)}
+            ListFooterComponent={canCreateProduct && rows.length === 0 ? firstUseHint : null}
             onEndReached={() => loadNextPage(products)}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="always"
@@ -114,5 +131,6 @@ export const TileGrid = memo(function TileGrid({ width, onSelect, openSheet }: T
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   content: { paddingHorizontal: SCREEN_MARGIN - TILE_MARGIN, paddingBottom: 12 },
 });

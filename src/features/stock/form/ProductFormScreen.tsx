@@ -33,8 +33,8 @@ function NewProductForm({ name, barcode }: { name: string; barcode: string }) {
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const { t } = useLocalization();
-  const { productId, name = '', barcode = '' } = route.params ?? {};
-  if (productId === undefined) return <NewProductForm name={name} barcode={barcode} />;
+  const { productId, initialName = '', barcode = '' } = route.params ?? {};
+  if (productId === undefined) return <NewProductForm name={initialName} barcode={barcode} />;
   return (
     <ProductLoader productId={productId} title={t('stock.form.editTitle')} headerKind="close">
       {(product) => <EditProductForm product={product} />}

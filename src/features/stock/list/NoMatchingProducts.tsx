@@ -4,7 +4,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { useIsOwner } from '@/components/contexts';
-import { extractTypedBarcode } from '@/domain/barcode';
+import { parseProductQuery } from '@/domain/barcode';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Button } from '@/ui/Button';
 import { NoResults } from '@/ui/NoResults';
@@ -24,11 +24,7 @@ export function NoMatchingProducts({ criteria, onClearFilters }: NoMatchingProdu
   const { filter, categoryId } = criteria;
   const query = criteria.query.trim();
   const clearButton = <Button variant="text" label={t('stock.clearFilters')} onPress={onClearFilters} />;
-
-  function addProduct() {
-    const barcode = extractTypedBarcode(query);
-    navigation.navigate('ProductForm', barcode === null ? { name: query } : { barcode });
-  }
+  const addProduct = () => navigation.navigate('ProductForm', parseProductQuery(query));
 
   if (query === '') {
     return (

@@ -1,4 +1,4 @@
-import { estimateTextWidthEm } from '../measureColumn';
+import { estimateTextWidthEm } from '@/domain/estimateTextWidthEm';
 
 /** Returns an upper estimate of the number of lines of text when it wraps at lineWidthEm. */
 export function countTextLines(text: string, lineWidthEm: number): number {

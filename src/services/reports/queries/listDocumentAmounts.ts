@@ -49,7 +49,8 @@ export async function listDocumentAmounts(
   const { types, amount } = DOCUMENT_LISTS[listName];
   const isInScope =
     'shiftId' in scope
-      ? sql`shiftId = ${scope.shiftId}`
+      ? sql`shiftId = ${scope.shiftId}
+          and businessDate in (select businessDate from shiftDay where shiftId = ${scope.shiftId})`
       : sql`businessDate between ${scope.startDate} and ${scope.endDate}`;
   const { rows } = await sql<DocumentAmount>`
     select ${DOCUMENT_HEADER_COLUMNS}, (${amount}) as amount

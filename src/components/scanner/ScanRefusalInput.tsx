@@ -1,11 +1,12 @@
 import { use } from 'react';
 
-import { useDependencies } from '@/components/contexts';
-import { KeyboardScannerInput } from '@/components/scanner/KeyboardScannerInput';
 import { DomainError } from '@/domain/errors/DomainError';
 import { ErrorReporterContext } from '@/ui/useAsyncAction';
 
-/** A handheld scanner beeps by itself, so a scan during a sheet must show that it added nothing. */
+import { useDependencies } from '../contexts';
+import { KeyboardScannerInput } from './KeyboardScannerInput';
+
+/** A handheld scanner beeps by itself, so a scan during a sheet or a payment must show that it added nothing. */
 export function ScanRefusalInput() {
   const { haptics } = useDependencies();
   const reportError = use(ErrorReporterContext);
