@@ -1,6 +1,7 @@
+import { difference } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 
-import { CURRENCY_CODES, type CurrencyCode } from '@/domain/currency';
+import { CURRENCY_CODES, FUND_CODES, type CurrencyCode } from '@/domain/currency';
 import { matchesSearchQuery } from '@/domain/searchText';
 import { getCurrencyName } from '@/i18n/currencyLabels';
 import { useLocalization } from '@/i18n/useLocalization';
@@ -24,14 +25,16 @@ export function CurrencySheet({ value, onSelect, onClose }: CurrencySheetProps) 
   const [query, setQuery] = useState('');
   const currencies = useMemo(() => {
     const collator = new Intl.Collator(language);
-    return CURRENCY_CODES.map((code) => ({
-      code,
-      name: getCurrencyName(code, language),
-      isSelected: code === value,
-    })).sort(
-      (first, second) =>
-        Number(second.isSelected) - Number(first.isSelected) || collator.compare(first.name, second.name),
-    );
+    return difference(CURRENCY_CODES, FUND_CODES)
+      .map((code) => ({
+        code,
+        name: getCurrencyName(code, language),
+        isSelected: code === value,
+      }))
+      .sort(
+        (first, second) =>
+          Number(second.isSelected) - Number(first.isSelected) || collator.compare(first.name, second.name),
+      );
   }, [language, value]);
 
   return (

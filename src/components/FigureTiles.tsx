@@ -32,6 +32,6 @@ export function FigureTiles({ figures, isInsideCard = false }: FigureTilesProps)
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, minWidth: '31%', maxWidth: '100%', gap: 2, padding: 12 },
-  innerTile: { minWidth: '28%', padding: 0, paddingEnd: 8 },
+  tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', gap: 2, padding: 12, paddingEnd: 6 },
+  innerTile: { padding: 0, paddingEnd: 8 },
 });

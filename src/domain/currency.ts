@@ -5,6 +5,20 @@ export type CurrencyCode = keyof typeof currencyExponents;
 
 export const CURRENCY_CODES = Object.keys(currencyExponents) as CurrencyCode[];
 
+/** ISO 4217 also lists these funds and accounting units, in which no shop is paid. */
+export const FUND_CODES: CurrencyCode[] = [
+  'BOV',
+  'CHE',
+  'CHW',
+  'CLF',
+  'COU',
+  'MXV',
+  'USN',
+  'UYI',
+  'UYW',
+  'XAD',
+];
+
 /** Currencies in which a small shop's drawer or debts can exceed seven integer digits. */
 const HIGH_DENOMINATION_CODES = new Set(
   'AOA ARS BIF CDF CLP COP GNF IDR IQD IRR KHR KRW LAK LBP MGA MMK MNT MWK NGN PYG RWF SDG SOS SSP SYP TZS UGX UZS VES VND'.split(

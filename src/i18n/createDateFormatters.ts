@@ -36,6 +36,9 @@ export function createDateFormatters({ language, region, currentDate }: DateForm
   const formatTime = (epochMs: number) =>
     formatDatePattern(epochMs, region.uses24HourClock ? 'HH:mm' : 'h:mm a');
 
+  const formatWeekdayDate = (value: DateValue, weekdayPattern: 'EEE' | 'EEEE' = 'EEE') =>
+    formatDatePattern(value, language === 'tr' ? `d MMM ${weekdayPattern}` : `${weekdayPattern} d MMM`);
+
   /** Omits the current year. */
   function formatShortDate(value: DateValue): string {
     return isSameYear(toLocalDate(value), parseISO(currentDate))
@@ -55,6 +58,7 @@ export function createDateFormatters({ language, region, currentDate }: DateForm
     formatDatePattern,
     formatDate,
     formatTime,
+    formatWeekdayDate,
     formatShortDate,
     formatRelativeDate,
     formatDateTime: (epochMs: number) => `${formatDate(epochMs)} ${formatTime(epochMs)}`,

@@ -24,7 +24,7 @@ export function Button({ label, variant = 'primary', icon, style, ...props }: Bu
     secondary: { fill: theme.fill, text: theme.text },
     danger: theme.tones.red,
     text: { fill: 'transparent', text: theme.primary },
-  }[variant];
+  }[props.disabled && variant === 'primary' ? 'secondary' : variant];
   return (
     <Touchable
       label={label}

@@ -7,6 +7,7 @@ import { Illustration, type AccentIcons } from './Illustration';
 import { ScrollContent } from './ScrollContent';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
@@ -22,10 +23,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon, accentIcons, title, message, children }: EmptyStateProps) {
   const theme = useTheme();
   const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ScrollContent>
       <View style={styles.container}>
-        {isShortScreen ? (
+        {isShortScreen || isNarrowScreen ? (
           <IconTile icon={icon} tone="green" size={72} />
         ) : (
           <Illustration icon={icon} accentIcons={accentIcons} />

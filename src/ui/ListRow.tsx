@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useTextFlexBasis } from './useTextFlexBasis';
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
@@ -42,11 +43,12 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const theme = useTheme();
+  const flexBasis = useTextFlexBasis();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis }]}>
           <Text weight={500} numberOfLines={3}>
             {title}
           </Text>
@@ -83,6 +85,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   // With flexShrink, Yoga would set the basis of a row's only flexible child to 0, and the row would not wrap.
-  titles: { flexGrow: 1, flexBasis: '45%' },
+  titles: { flexGrow: 1 },
   values: { maxWidth: '100%', alignItems: 'flex-end', marginStart: 'auto' },
 });

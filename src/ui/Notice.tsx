@@ -11,6 +11,10 @@ import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { useTheme, type Tone } from './theme';
 import { RADIUS } from './tokens';
+import { useTextFlexBasis } from './useTextFlexBasis';
+
+/** The action moves below a longer message. */
+const MAXIMUM_INLINE_MESSAGE_LENGTH = 50;
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
   green: CircleCheck,
@@ -26,6 +30,7 @@ interface NoticeProps {
 
 export function Notice({ tone, message, action }: NoticeProps) {
   const colors = useTheme().tones[tone];
+  const flexBasis = useTextFlexBasis();
   return (
     <View style={[styles.notice, { backgroundColor: colors.fill }]}>
       <Icon icon={TONE_ICONS[tone] ?? Info} size={20} color={colors.text} />
@@ -35,7 +40,10 @@ export function Notice({ tone, message, action }: NoticeProps) {
           variant="secondary"
           weight={500}
           color={colors.text}
-          style={styles.message}
+          style={[
+            styles.message,
+            { flexBasis: message.length > MAXIMUM_INLINE_MESSAGE_LENGTH ? '100%' : flexBasis },
+          ]}
         >
           {message}
         </Text>
@@ -54,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADIUS.medium,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

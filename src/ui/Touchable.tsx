@@ -28,4 +28,4 @@ export function Touchable({ label, onPress, style, disabled, ...props }: Touchab
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.5 } });

@@ -106,7 +106,7 @@ const countStock: Scenario['run'] = async (app, captureScreen) => {
   await app.pressButton(app.t('purchasing.hideCamera'));
   await app.page.getByRole('radio', { checked: false }).click();
   await captureScreen('uncounted');
-  await app.pressButton(app.t('common.discard'));
+  await app.pressButton(app.t('common.delete'));
   await captureScreen('discard');
   await app.pressButton(app.t('common.keepEditing'));
   await app.pressButton(app.t('purchasing.count.review'));

@@ -5,6 +5,7 @@ import type { PartyType } from '@/domain/party';
 import { useLocalization } from '@/i18n/useLocalization';
 import type { PartyTotals } from '@/services/parties/getPartyTotals';
 import { listParties, PARTY_SORT_ORDERS, type PartySortOrder } from '@/services/parties/listParties';
+import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipRow } from '@/ui/ChipRow';
 import { SearchField } from '@/ui/fields/SearchField';
@@ -68,7 +69,13 @@ export function PartyList({ partyType, totals, onSelect }: PartyListProps) {
         renderRow={(party) => <PartyRow party={party} onPress={() => onSelect(party.id)} />}
         emptyState={
           query === '' ? (
-            <StatusMessage icon={Archive} title={t('customers.archive.allArchived')} />
+            <StatusMessage icon={Archive} title={t('customers.archive.allArchived')}>
+              <Button
+                variant="text"
+                label={t('customers.archive.show')}
+                onPress={() => setSelectedView('archive')}
+              />
+            </StatusMessage>
           ) : (
             <NoResults />
           )

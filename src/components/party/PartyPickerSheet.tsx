@@ -66,7 +66,7 @@ export function PartyPickerSheet({ partyType, header, onSelect, onClose }: Party
         <Button
           icon={Plus}
           label={t(`customers.${partyType}.new`)}
-          variant="secondary"
+          variant={parties.data?.length === 0 ? 'primary' : 'secondary'}
           onPress={() => setIsCreating(true)}
         />
       }
@@ -81,7 +81,11 @@ export function PartyPickerSheet({ partyType, header, onSelect, onClose }: Party
         renderRow={(party) => <PartyRow party={party} onPress={() => selectParty(party)} />}
         emptyState={
           query === '' ? (
-            <StatusMessage icon={Users} title={t(`customers.${partyType}.noneYet`)} />
+            <StatusMessage
+              icon={Users}
+              title={t(`customers.${partyType}.noneYet`)}
+              message={t('customers.noneYetHint')}
+            />
           ) : (
             <NoResults />
           )

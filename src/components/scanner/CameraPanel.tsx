@@ -61,7 +61,9 @@ function CameraViewport({
           />
         </View>
       )}
-      <View style={[styles.frame, { aspectRatio: frameAspectRatio }]} />
+      <View style={styles.frameArea}>
+        <View style={[styles.frame, { aspectRatio: frameAspectRatio }]} />
+      </View>
       {children}
       <Touchable
         role="switch"
@@ -101,9 +103,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: DARK_THEME.fill,
   },
+  // The padding keeps the frame clear of the torch.
+  frameArea: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 48 },
   frame: {
     flex: 1,
-    maxWidth: '90%',
+    maxWidth: '100%',
     borderWidth: 3,
     borderColor: DARK_THEME.primary,
     borderRadius: RADIUS.medium,

@@ -10,12 +10,12 @@ export function DiscardDraftButton({ title, onDiscard }: { title: string; onDisc
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <IconButton icon={Trash} label={t('common.discard')} onPress={() => setIsConfirming(true)} />
+      <IconButton icon={Trash} label={t('common.delete')} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           title={title}
           message={t('purchasing.discardMessage')}
-          confirmLabel={t('common.discard')}
+          confirmLabel={t('common.delete')}
           cancelLabel={t('common.keepEditing')}
           isDestructive
           onConfirm={onDiscard}

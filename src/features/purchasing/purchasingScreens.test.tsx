@@ -61,7 +61,7 @@ describe('delivery', () => {
     const { phone } = await createShop();
     await openStockMenuItem(phone, 'Receive delivery');
     await scanCode(phone, UNIT_CODE);
-    await pressButton('Discard');
+    await pressButton('Delete');
 
     await scanCode(phone, CASE_CODE);
 

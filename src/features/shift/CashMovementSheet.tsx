@@ -41,6 +41,7 @@ export function CashMovementSheet({ type, expectedCash, onClose }: CashMovementS
       title={t(`common.documentTypes.${type}`)}
       input={input}
       caption={exceedsDrawer ? t('shift.exceedsDrawer', { amount: expectedCash }) : undefined}
+      captionTone="red"
       submitLabel={t('common.save')}
       canSubmit={amount > 0}
       onSubmit={submitMovement}

@@ -15,12 +15,12 @@ import { describeShiftStatus } from './shiftStatusBadges';
 import { useShiftDeviceName } from './useShiftDeviceName';
 
 export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) {
-  const { t, formatMoney, formatTime, formatDatePattern } = useLocalization();
+  const { t, formatMoney, formatTime, formatDatePattern, formatWeekdayDate } = useLocalization();
   const shiftsQuery = usePagedQuery(listShifts, {});
   const getDeviceName = useShiftDeviceName();
 
   function renderShift(shift: ShiftListRow) {
-    const title = upperFirst(formatDatePattern(shift.openedAt, 'EEEE d MMM'));
+    const title = upperFirst(formatWeekdayDate(shift.openedAt, 'EEEE'));
     const timeRange = compact([shift.openedAt, shift.closedAt]).map(formatTime).join(' – ');
     const subtitle = compact([timeRange, getDeviceName(shift)]).join(' · ');
     const badge = describeShiftStatus(shift, t);

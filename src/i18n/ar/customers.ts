@@ -146,6 +146,7 @@ export const customers: Translation<typeof source, 'ar'> = {
     statusWithBalance: 'في الأرشيف، ويبقى ظاهرًا حتى يصبح الرصيد صفرًا.',
     reactivate: 'استعادة',
     allArchived: 'الجميع في الأرشيف',
+    show: 'عرض الأرشيف',
   },
   debtAge: {
     today: 'منذ اليوم',
@@ -156,6 +157,7 @@ export const customers: Translation<typeof source, 'ar'> = {
     days_many: 'منذ {{count, integer}} يومًا',
     days_other: 'منذ {{count, integer}} يوم',
   },
+  noneYetHint: 'أضف واحدًا من الأسفل. يكفي الاسم.',
   errors: {
     paymentExceedsBalance: 'المبلغ أكبر من الدين ({{debt, money}}).',
     paymentAlreadyReversed: 'سبق إلغاء هذه الدفعة.',

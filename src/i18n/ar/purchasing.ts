@@ -13,7 +13,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     emptyMessage: 'ثم اضغط على السطر لكتابة الكمية وسعر الشراء وتاريخ الانتهاء. يمكنك الخروج والإكمال لاحقًا.',
     confirm: 'إضافة إلى المخزون',
     recorded: 'أُضيفت البضاعة إلى المخزون',
-    discardTitle: 'هل تريد تجاهل هذا الاستلام؟',
+    discardTitle: 'هل تريد حذف هذا الاستلام؟',
   },
   supplierReturn: {
     title: 'إرجاع بضاعة',
@@ -21,7 +21,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
     emptyMessage: 'تخرج البضاعة من المخزون وتُخصم قيمتها مما عليك لهذا المورّد.',
     confirm: 'تسجيل المرتجع',
     recorded: 'تم تسجيل المرتجع',
-    discardTitle: 'هل تريد تجاهل هذا المرتجع؟',
+    discardTitle: 'هل تريد حذف هذا المرتجع؟',
   },
   history: {
     title: 'الاستلامات السابقة',
@@ -33,7 +33,7 @@ export const purchasing: Translation<typeof source, 'ar'> = {
   count: {
     title: 'جرد المخزون',
     categoryTitle: 'جرد: {{categoryName}}',
-    discardTitle: 'هل تريد تجاهل هذا الجرد؟',
+    discardTitle: 'هل تريد حذف هذا الجرد؟',
     setupTitle: 'اجرد وأنت تبيع',
     setupMessage: 'امسح رفًّا بعد رف وتوقف متى شئت. تُحتسب المبيعات التي تتم أثناء الجرد.',
     scope: 'نطاق الجرد',

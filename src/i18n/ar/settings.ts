@@ -14,7 +14,7 @@ export const settings: Translation<typeof source, 'ar'> = {
   createBusiness: 'إنشاء متجر',
   createBusinessTitle: 'متجرك',
   businessName: 'اسم المتجر',
-  businessNameExample: 'بقالة الورد',
+  businessNameExample: 'مثال: بقالة الورد',
   language: 'اللغة',
   currency: 'العملة',
   searchCurrency: 'ابحث بالاسم أو الرمز',

@@ -131,12 +131,14 @@ export const customers = {
     statusWithBalance: 'Archived, but listed until the balance is zero.',
     reactivate: 'Bring back',
     allArchived: 'Everyone is in the archive',
+    show: 'Show the archive',
   },
   debtAge: {
     today: 'Owed since today',
     days_one: 'Owed for {{count}} day',
     days_other: 'Owed for {{count, integer}} days',
   },
+  noneYetHint: 'Add one below. A name is enough.',
   errors: {
     paymentExceedsBalance: 'That is more than the {{debt, money}} owed.',
     paymentAlreadyReversed: 'This payment has already been reversed.',

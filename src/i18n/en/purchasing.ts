@@ -11,7 +11,7 @@ export const purchasing = {
       'Then tap a line to type its quantity, cost and expiry date. You can leave and finish later.',
     confirm: 'Add to stock',
     recorded: 'Delivery added to stock',
-    discardTitle: 'Discard this delivery?',
+    discardTitle: 'Delete this delivery?',
   },
   supplierReturn: {
     title: 'Return goods',
@@ -19,7 +19,7 @@ export const purchasing = {
     emptyMessage: 'The goods leave your stock, and their cost comes off what you owe this supplier.',
     confirm: 'Record return',
     recorded: 'Return recorded',
-    discardTitle: 'Discard this return?',
+    discardTitle: 'Delete this return?',
   },
   history: {
     title: 'Past deliveries',
@@ -31,7 +31,7 @@ export const purchasing = {
   count: {
     title: 'Stock count',
     categoryTitle: 'Count: {{categoryName}}',
-    discardTitle: 'Discard this count?',
+    discardTitle: 'Delete this count?',
     setupTitle: 'Count while you sell',
     setupMessage:
       'Scan shelf by shelf, and stop whenever you like. Sales made meanwhile are taken into account.',

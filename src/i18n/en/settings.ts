@@ -11,7 +11,7 @@ export const settings = {
   createBusiness: 'Create business',
   createBusinessTitle: 'Your business',
   businessName: 'Business name',
-  businessNameExample: 'Rose Street Market',
+  businessNameExample: 'e.g. Rose Street Market',
   language: 'Language',
   currency: 'Currency',
   searchCurrency: 'Search by name or code',

@@ -137,6 +137,7 @@ export const customers: Translation<typeof source, 'es'> = {
     statusWithBalance: 'Archivado, pero visible mientras tenga saldo.',
     reactivate: 'Recuperar',
     allArchived: 'Todos están archivados',
+    show: 'Ver archivados',
   },
   debtAge: {
     today: 'Desde hoy',
@@ -144,6 +145,7 @@ export const customers: Translation<typeof source, 'es'> = {
     days_many: 'Hace {{count, integer}} días',
     days_other: 'Hace {{count, integer}} días',
   },
+  noneYetHint: 'Añade uno abajo. Basta con el nombre.',
   errors: {
     paymentExceedsBalance: 'Supera la deuda de {{debt, money}}.',
     paymentAlreadyReversed: 'Este pago ya está anulado.',

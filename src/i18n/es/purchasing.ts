@@ -14,7 +14,7 @@ export const purchasing: Translation<typeof source, 'es'> = {
       'Luego toca una línea para escribir cantidad, precio y caducidad. Puedes salir y terminar después.',
     confirm: 'Añadir al inventario',
     recorded: 'Mercancía añadida al inventario',
-    discardTitle: '¿Descartar esta entrada?',
+    discardTitle: '¿Eliminar esta entrada?',
   },
   supplierReturn: {
     title: 'Devolver mercancía',
@@ -22,7 +22,7 @@ export const purchasing: Translation<typeof source, 'es'> = {
     emptyMessage: 'La mercancía sale del inventario y su importe se resta de lo que debes a este proveedor.',
     confirm: 'Registrar devolución',
     recorded: 'Devolución registrada',
-    discardTitle: '¿Descartar esta devolución?',
+    discardTitle: '¿Eliminar esta devolución?',
   },
   history: {
     title: 'Entradas anteriores',
@@ -34,7 +34,7 @@ export const purchasing: Translation<typeof source, 'es'> = {
   count: {
     title: 'Hacer inventario',
     categoryTitle: 'Recuento: {{categoryName}}',
-    discardTitle: '¿Descartar este recuento?',
+    discardTitle: '¿Eliminar este recuento?',
     setupTitle: 'Cuenta sin dejar de vender',
     setupMessage:
       'Escanea estante por estante y para cuando quieras. Las ventas que hagas mientras tanto se tienen en cuenta.',

@@ -14,7 +14,7 @@ export const settings: Translation<typeof source, 'es'> = {
   createBusiness: 'Crear negocio',
   createBusinessTitle: 'Tu negocio',
   businessName: 'Nombre del negocio',
-  businessNameExample: 'Alimentación La Rosa',
+  businessNameExample: 'Ej.: Alimentación La Rosa',
   language: 'Idioma',
   currency: 'Moneda',
   searchCurrency: 'Buscar por nombre o código',

@@ -51,7 +51,7 @@ export const backup: Translation<typeof source, 'tr'> = {
     },
     spreadsheetHint:
       'Yalnızca ürün listeniz mi var? CSV ya da Excel dosyasını seçip onunla yeni bir işletme açın.',
-    scanTransfer: 'Diğer cihazdaki QR’ı okut',
+    scanTransfer: 'Eski telefondaki QR’ı okut',
   },
   restore: {
     title: 'Geri yükle',
@@ -70,9 +70,9 @@ export const backup: Translation<typeof source, 'tr'> = {
     otherBusiness:
       'Bu farklı bir işletme. {{businessName}} ve tüm satışlarının ({{saleCount, integer}}) yerini alacak.',
     safetyCopyHint:
-      'Bu telefondaki her şey değiştirilir. Bir güvenlik kopyası saklanır; yedekleme ekranından ona dönebilirsiniz.',
+      'Bu telefondaki her şeyin yerine yedek yüklenir. Bir güvenlik kopyası saklanır; yedekleme ekranından ona dönebilirsiniz.',
     laterRecordsHint: 'Bu tarihten sonra kaydedilenler bu yedekte yoktur.',
-    replace: 'Verilerimi değiştir',
+    replace: 'Verilerimin üzerine yaz',
     done: 'Verileriniz geri yüklendi',
   },
   recovery: {

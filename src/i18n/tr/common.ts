@@ -105,7 +105,7 @@ export const common: Translation<typeof source, 'tr'> = {
     hint: 'Barkoda doğrultun',
     torch: 'Fener',
     matrixCodeRejected: 'Burada QR kod kabul edilmiyor',
-    permissionDenied: 'Kamera izni kapalı olduğu için kod okutulamıyor.',
+    permissionDenied: 'Kamera izni kapalı.',
     cameraFailed: 'Kamera açılmadı: {{cause}}',
     keyboardScanner: 'El okuyucusu girişi',
   },

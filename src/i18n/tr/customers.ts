@@ -94,7 +94,7 @@ export const customers: Translation<typeof source, 'tr'> = {
       transfer: 'Bankadan ödendi',
     },
     reversed: 'İptal edildi',
-    balanceAfter: 'Sonraki bakiye',
+    balanceAfter: 'İşlem sonrası bakiye',
     date: 'Tarih',
   },
   payment: {
@@ -108,7 +108,7 @@ export const customers: Translation<typeof source, 'tr'> = {
   },
   reversal: {
     title: 'Ödemeyi iptal et',
-    message: 'Borç yeniden {{amount, money}} artar.',
+    message: '{{amount, money}} yeniden borca eklenir.',
     submit: '{{amount, money}} iptal et',
     ownerOnly: 'Bu vardiya dışındaki bir ödemeyi yalnızca işletme sahibi iptal edebilir.',
   },
@@ -134,12 +134,14 @@ export const customers: Translation<typeof source, 'tr'> = {
     statusWithBalance: 'Arşivde, ancak bakiye sıfırlanana dek listede.',
     reactivate: 'Geri getir',
     allArchived: 'Herkes arşivde',
+    show: 'Arşivi göster',
   },
   debtAge: {
-    today: 'Bugünden beri',
-    days_one: '{{count, integer}} gündür',
-    days_other: '{{count, integer}} gündür',
+    today: 'Bugünkü borç',
+    days_one: '{{count, integer}} günlük borç',
+    days_other: '{{count, integer}} günlük borç',
   },
+  noneYetHint: 'Aşağıdan ekleyin. Adı yeterli.',
   errors: {
     paymentExceedsBalance: 'Bu tutar borçtan ({{debt, money}}) fazla.',
     paymentAlreadyReversed: 'Bu ödeme zaten iptal edildi.',

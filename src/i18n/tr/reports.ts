@@ -21,7 +21,7 @@ export const reports: Translation<typeof source, 'tr'> = {
   overview: {
     owed: 'Alacak',
     comparison: 'Önceki dönemde {{amount, money}}',
-    partialComparison: 'Önceki dönemin bu anında {{amount, money}}',
+    partialComparison: 'Önceki dönem bu saate kadar {{amount, money}}',
     noSales: 'Bu dönemde henüz satış yok',
   },
   emptyTitle: 'Gösterilecek bir şey yok',

@@ -118,6 +118,6 @@ export const sell: Translation<typeof source, 'tr'> = {
     scalePrefixInUse: 'Bu ön ek başka bir düzende var',
     scalePrefixInvalid: 'Bir ila üç rakam yazın',
     scaleLayoutTooLong: 'Üç bölüm toplam en fazla 12 hane olabilir',
-    scanDuringEntry: 'Okutulan ürün eklenmedi. Burayı bitirip yeniden okutun.',
+    scanDuringEntry: 'Okutulan ürün eklenmedi. Bu işlemi bitirip yeniden okutun.',
   },
 };

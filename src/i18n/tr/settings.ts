@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const settings: Translation<typeof source, 'tr'> = {
   welcome: {
     title: 'Bütün dükkânınız\ncebinizde',
-    message: 'Satış, stok ve veresiye defteri.\nHesap yok. İnternet gerekmez.',
+    message: 'Satış, stok ve veresiye defteri.\nÜyelik yok. İnternet gerekmez.',
     createHint: 'Bir dakikada satışa başlayın',
     join: 'Davetle katıl',
     joinHint: 'İşletme sahibinin telefonundaki kodu okutun',
@@ -14,7 +14,7 @@ export const settings: Translation<typeof source, 'tr'> = {
   createBusiness: 'İşletme oluştur',
   createBusinessTitle: 'İşletmeniz',
   businessName: 'İşletme adı',
-  businessNameExample: 'Gül Bakkal',
+  businessNameExample: 'Örn. Gül Bakkal',
   language: 'Dil',
   currency: 'Para birimi',
   searchCurrency: 'Ad ya da kodla ara',
@@ -50,7 +50,7 @@ export const settings: Translation<typeof source, 'tr'> = {
   importExport: 'İçe ve dışa aktarma',
   dataTransfer: 'Veri aktarımı',
   sync: 'Başka telefonla eşitle',
-  inviteDevice: 'Cihaz davet et',
+  inviteDevice: 'Telefon davet et',
   devices: 'Telefonlar',
   alerts: 'Uyarılar',
   about: {
@@ -72,7 +72,7 @@ export const settings: Translation<typeof source, 'tr'> = {
     repeat: 'PIN’i tekrar yazın',
     progress: '{{length}} haneden {{digitCount}} tanesi',
     lock: 'Personel moduna geç',
-    unlock: 'Sahip olarak aç',
+    unlock: 'Personel modundan çık',
     staffModeActive: 'Bu telefon personel modunda',
     forgot: 'PIN’i unuttunuz mu?',
     recoveryCode: 'Kurtarma kodu',

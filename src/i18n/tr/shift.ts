@@ -51,7 +51,7 @@ export const shift: Translation<typeof source, 'tr'> = {
   cashIn: 'Para girişi',
   cashOut: 'Para çıkışı',
   reason: 'Neden',
-  exceedsDrawer: 'Kasada yalnızca {{amount, money}} olmalı',
+  exceedsDrawer: 'Kasada yalnızca {{amount, money}} görünüyor',
   salesTitle: 'Satışlar {{amount, money}}',
   receiptCount_one: '{{count, integer}} fiş',
   receiptCount_other: '{{count, integer}} fiş',

@@ -101,7 +101,7 @@ export const stock: Translation<typeof source, 'tr'> = {
   },
   detail: {
     inStock: 'Stokta',
-    stockValue: 'Maliyeti {{value, money}}',
+    stockValue: 'Stok değeri {{value, money}}',
     threshold: 'Kritik stok {{quantity}}',
     untracked: 'Stok takibi yapılmıyor',
     price: 'Satış',
@@ -116,7 +116,7 @@ export const stock: Translation<typeof source, 'tr'> = {
     title: 'Geçmiş',
     movements: 'Hareketler',
     prices: 'Fiyatlar',
-    previousPrice: 'önce {{price, money}}',
+    previousPrice: 'eski {{price, money}}',
     emptyTitle: 'Henüz kayıt yok',
     empty: {
       movements: 'Satışlar, mal girişleri ve sayımlar burada görünür.',

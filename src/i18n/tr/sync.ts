@@ -21,8 +21,8 @@ export const sync: Translation<typeof source, 'tr'> = {
     title: 'Değişiklikleri gönder',
     chooseRecipient: 'Hangi telefona?',
     firstInstructions: 'Diğer telefonda eşitlemeyi açıp “Değişiklikleri al”a dokunun.',
-    secondInstructions: 'Diğer telefonda “İleri: al”a dokunun.',
-    next: 'İleri: al',
+    secondInstructions: 'Diğer telefonda “İleri: değişiklikleri al”a dokunun.',
+    next: 'İleri: değişiklikleri al',
     finish: 'Bitir',
     received: 'Alınan: {{changes}}',
     everything: 'Her şeyi gönder',
@@ -42,7 +42,7 @@ export const sync: Translation<typeof source, 'tr'> = {
   },
   confirmations: {
     mergeChangesOwner: 'Yetki devredilsin mi: {{name}}?',
-    mergeHasRemovedDevice: 'Kayıtlar kabul edilsin mi: {{name}}?',
+    mergeHasRemovedDevice: '{{name}} kayıtları kabul edilsin mi?',
     mergeAddsDevice: '{{name}} eklensin mi?',
   },
   result: {
@@ -122,7 +122,7 @@ export const sync: Translation<typeof source, 'tr'> = {
   },
   join: {
     scanTitle: 'Daveti okutun',
-    scanInstructions: 'İşletme sahibinin telefonunda Ayarlar’ı açıp “Cihaz davet et”e dokunun.',
+    scanInstructions: 'İşletme sahibinin telefonunda Ayarlar’ı açıp “Telefon davet et”e dokunun.',
     replyTitle: 'Yanıtınızı gösterin',
     replyInstructions: 'İşletme sahibi “İleri: yanıtı okut”a dokunup bu kodu okutur.',
     qrLabel: 'Yanıt QR kodu',

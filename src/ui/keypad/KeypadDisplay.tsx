@@ -2,10 +2,17 @@ import { View } from 'react-native';
 
 import { FittedText } from '../FittedText';
 import { Text } from '../Text';
-import { useTheme } from '../theme';
+import { useTheme, type Tone } from '../theme';
 import type { KeypadInput } from './useKeypadInput';
 
-export function KeypadDisplay({ input, caption }: { input: KeypadInput; caption?: string }) {
+export interface KeypadDisplayProps {
+  input: KeypadInput;
+  /** Shown below the typed number. */
+  caption?: string;
+  captionTone?: Tone;
+}
+
+export function KeypadDisplay({ input, caption, captionTone = 'neutral' }: KeypadDisplayProps) {
   const theme = useTheme();
   return (
     <View>
@@ -18,7 +25,7 @@ export function KeypadDisplay({ input, caption }: { input: KeypadInput; caption?
         {input.displayText}
       </FittedText>
       {caption !== undefined && (
-        <Text variant="secondary" align="center">
+        <Text variant="secondary" color={theme.tones[captionTone].text} align="center">
           {caption}
         </Text>
       )}

@@ -4,17 +4,13 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../Button';
 import { Sheet } from './Sheet';
 import { Keypad } from '../keypad/Keypad';
-import { KeypadDisplay } from '../keypad/KeypadDisplay';
-import type { KeypadInput } from '../keypad/useKeypadInput';
+import { KeypadDisplay, type KeypadDisplayProps } from '../keypad/KeypadDisplay';
 
 /** With a hardware keyboard or scanner, iPadOS reports its shortcut bar as a keyboard. */
 const MAXIMUM_SHORTCUT_BAR_HEIGHT = 100;
 
-export interface KeypadSheetProps {
+export interface KeypadSheetProps extends KeypadDisplayProps {
   title: string;
-  input: KeypadInput;
-  /** Shown below the typed number. */
-  caption?: string;
   submitLabel: string;
   /** Defaults to true once a number is typed. With nothing typed, onSubmit receives 0. */
   canSubmit?: boolean;
@@ -29,6 +25,7 @@ export interface KeypadSheetProps {
 export function KeypadSheet({
   input,
   caption,
+  captionTone,
   submitLabel,
   canSubmit,
   onSubmit,
@@ -53,7 +50,7 @@ export function KeypadSheet({
         </>
       }
     >
-      <KeypadDisplay input={input} caption={caption} />
+      <KeypadDisplay input={input} caption={caption} captionTone={captionTone} />
       {children}
     </Sheet>
   );

@@ -19,7 +19,7 @@ type Bar = SalesChart['bars'][number];
 /** Highlights the highest bar, or the one last pressed, and states its value. */
 export function SalesBarChart({ chart }: { chart: SalesChart }) {
   const theme = useTheme();
-  const { t, formatMoney, formatTime, formatDatePattern } = useLocalization();
+  const { t, formatMoney, formatTime, formatDatePattern, formatWeekdayDate } = useLocalization();
   const [selectedStart, setSelectedStart] = useState<string | null>(null);
   const highestBar = maxBy(
     chart.bars.filter((bar) => bar.totalSales > 0),
@@ -27,13 +27,12 @@ export function SalesBarChart({ chart }: { chart: SalesChart }) {
   );
   const selectedBar = chart.bars.find((bar) => bar.start === selectedStart) ?? highestBar;
 
-  function describeBar({ start, totalSales }: Bar): string {
-    const startText =
-      chart.interval === 'hour'
-        ? formatTime(parseISO(start).getTime())
-        : formatDatePattern(start, chart.interval === 'day' ? 'EEE d MMM' : 'LLLL yyyy');
-    return `${startText} · ${formatMoney(totalSales)}`;
+  function formatBarStart(start: string): string {
+    if (chart.interval === 'hour') return formatTime(parseISO(start).getTime());
+    return chart.interval === 'day' ? formatWeekdayDate(start) : formatDatePattern(start, 'LLLL yyyy');
   }
+
+  const describeBar = (bar: Bar) => `${formatBarStart(bar.start)} · ${formatMoney(bar.totalSales)}`;
 
   function getBarStyle(bar: Bar) {
     if (!highestBar || bar.totalSales <= 0) return { backgroundColor: theme.fill };

@@ -6,12 +6,12 @@ import type { ReportRow } from '@/services/reports/Report';
 import { COLUMN_KINDS, type ReportColumn } from '@/services/reports/reportColumns';
 
 function formatLabelPart(row: ReportRow, column: ReportColumn, localization: Localization): string {
-  const { formatDate, formatDatePattern, formatShortDate, formatRelativeDateTime } = localization;
+  const { formatDate, formatWeekdayDate, formatShortDate, formatRelativeDateTime } = localization;
   const value = String(row[column]);
   switch (COLUMN_KINDS[column]) {
     case 'date': {
       const needsYear = formatShortDate(value) === formatDate(value);
-      return needsYear ? formatDate(value) : formatDatePattern(value, 'EEE d MMM');
+      return needsYear ? formatDate(value) : formatWeekdayDate(value);
     }
     case 'dateTime':
       return formatRelativeDateTime(parseISO(value).getTime());

@@ -1,11 +1,13 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Percent from 'lucide-react-native/icons/percent';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { View } from 'react-native';
 
 import { priceCart } from '@/domain/cart/priceCart';
 import { useLocalization } from '@/i18n/useLocalization';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { layoutStyles } from '@/ui/layoutStyles';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { ScrollContent } from '@/ui/ScrollContent';
@@ -38,8 +40,18 @@ export function CartPanel({ setSheet }: { setSheet: SetSellSheet }) {
   return (
     <ScrollContent>
       <SectionTitle title={t('common.itemCount', { count: cart.lines.length })}>
-        <Chip icon={isNarrowScreen ? undefined : Percent} label={t('sell.discount')} onPress={editDiscount} />
-        <Chip icon={isNarrowScreen ? undefined : Pause} label={t('sell.hold')} onPress={() => switchCart()} />
+        <View style={[layoutStyles.row, layoutStyles.shrink]}>
+          <Chip
+            icon={isNarrowScreen ? undefined : Percent}
+            label={t('sell.discount')}
+            onPress={editDiscount}
+          />
+          <Chip
+            icon={isNarrowScreen ? undefined : Pause}
+            label={t('sell.hold')}
+            onPress={() => switchCart()}
+          />
+        </View>
       </SectionTitle>
       <RowGroup>
         {cart.lines.map((line) => (

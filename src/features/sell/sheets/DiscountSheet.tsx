@@ -37,6 +37,7 @@ export function DiscountSheet({ title, baseAmount, discount, onSubmit, onClose }
               newAmount: baseAmount - calculateDiscount(baseAmount, nextDiscount),
             })
       }
+      captionTone={exceedsBaseAmount ? 'red' : 'neutral'}
       submitLabel={t(discount && !nextDiscount ? 'sell.removeDiscount' : 'sell.applyDiscount')}
       canSubmit={!exceedsBaseAmount && (nextDiscount ?? discount) !== null}
       onSubmit={() => onSubmit(nextDiscount)}
