@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-export const PAGE_SIZE = 40;
+export const PAGE_SIZE = 25;
 
 /** A literal, because SQLite compiles a statement again each time that its limit is bound. */
 export const PAGE_LIMIT = sql.lit(PAGE_SIZE);

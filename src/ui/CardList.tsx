@@ -54,7 +54,7 @@ export function CardList<Row>({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1}
       // The default keeps the former first row at the top, which hides rows that a filter adds above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

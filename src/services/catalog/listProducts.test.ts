@@ -127,3 +127,17 @@ test('finds a barcode that has no digits', async () => {
 
   expect((await listProducts(context, { query: 'CARTON' })).rows).toMatchObject([{ name: 'Cola' }]);
 });
+
+test('finds a UPC-A barcode by its UPC-E form', async () => {
+  const context = await createCatalog([{ name: 'Gum', barcodes: [{ code: '042100005264' }] }]);
+
+  expect(await listNames(context, { query: '04252614' })).toEqual(['Gum']);
+});
+
+test('applies filter to a product that matches by barcode', async () => {
+  const context = await createCatalog([
+    { name: 'Gum', quantity: 1000, barcodes: [{ code: '042100005264' }] },
+  ]);
+
+  expect(await listNames(context, { query: '5264', filter: 'out' })).toEqual([]);
+});

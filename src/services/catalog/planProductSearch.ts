@@ -17,23 +17,30 @@ interface ProductSearch {
   productIds: string[];
 }
 
+function buildLookupKeyCondition(code: string): RawBuilder<SqlBool> {
+  const lookupKey = getBarcodeKey(code);
+  if (!PARTIAL_BARCODE_PATTERN.test(code)) return sql`lookupKey = ${lookupKey}`;
+  // Only the expanded key of a UPC-E code does not contain that code.
+  return lookupKey.includes(code)
+    ? sql`instr(lookupKey, ${code})`
+    : sql`(instr(lookupKey, ${code}) or lookupKey = ${lookupKey})`;
+}
+
 /** Matches the words of a product's name and SKU in any order, a whole barcode, or a part of one. */
 export async function planProductSearch(database: Database, query: string): Promise<ProductSearch> {
-  const matchesText = containsSearchTerms('product.searchText', query);
+  const textCondition = containsSearchTerms('product.searchText', query);
   const code = normalizeDigits(query.trim());
-  if (code === '') return { condition: matchesText, productIds: [] };
+  if (code === '') return { condition: textCondition, productIds: [] };
 
-  const matchesCode = PARTIAL_BARCODE_PATTERN.test(code)
-    ? sql`(instr(lookupKey, ${code}) or lookupKey = ${getBarcodeKey(code)}) and barcode.isArchived = 0`
-    : sql`lookupKey = ${getBarcodeKey(code)} and barcode.isArchived = 0`;
+  const codeCondition = sql`${buildLookupKeyCondition(code)} and barcode.isArchived = 0`;
   // The subquery reads only the index barcodeByLookupKey, which lacks productId.
   const { rows } = await sql<{ productId: string }>`select productId from barcode
-    where id in (select id from barcode where ${matchesCode} limit ${sql.lit(DENSE_MATCH_COUNT)})`.execute(
+    where id in (select id from barcode where ${codeCondition} limit ${sql.lit(DENSE_MATCH_COUNT)})`.execute(
     database,
   );
   if (rows.length < DENSE_MATCH_COUNT)
-    return { condition: matchesText, productIds: rows.map((row) => row.productId) };
+    return { condition: textCondition, productIds: rows.map((row) => row.productId) };
 
-  const matchesBarcode = sql`exists (select 1 from barcode where barcode.productId = product.id and ${matchesCode})`;
-  return { condition: sql`(${matchesText} or ${matchesBarcode})`, productIds: [] };
+  const barcodeCondition = sql`exists (select 1 from barcode where barcode.productId = product.id and ${codeCondition})`;
+  return { condition: sql`(${textCondition} or ${barcodeCondition})`, productIds: [] };
 }
