@@ -17,7 +17,7 @@ export async function addCompressedFile(
   content: Uint8Array,
   options: LongTaskOptions,
 ): Promise<void> {
-  // Without streamFiles, jszip emits nothing, and so cannot be paused, until the file ends.
+  // Without streamFiles, jszip reports no progress until the file ends.
   const stream = new JSZip()
     .file(name, content)
     .generateInternalStream({ ...ZIP_OPTIONS, streamFiles: true });

@@ -6,46 +6,44 @@ interface ZipChunk {
   completedFraction: number;
 }
 
+/** DEFLATE emits nothing until a block is full, which can take longer than this. */
+const MAXIMUM_RUN_DURATION_MS = 20;
+
 /**
- * Yields the output of stream in chunks of at least minimumByteCount, except the last. The stream is
- * paused while the consumer holds a chunk: on Hermes, jszip never yields the thread by itself.
+ * Yields the output of stream whenever it reaches chunkByteCount or the stream has run for a while, so a
+ * chunk may be empty. The stream is paused while the consumer holds a chunk: jszip schedules its steps with
+ * setImmediate, which in React Native does not yield the thread.
  */
 export async function* iterateZipStream(
   stream: JSZipStreamHelper<Uint8Array>,
-  minimumByteCount: number,
+  chunkByteCount: number,
 ): AsyncGenerator<ZipChunk> {
   const bufferedParts: Uint8Array[] = [];
   let bufferedByteCount = 0;
   let completedFraction = 0;
   let isEnded = false;
   let streamError: Error | undefined;
-  let notifyConsumer = () => {};
 
   stream.on('data', (part, { percent }) => {
     bufferedParts.push(part);
     bufferedByteCount += part.length;
     completedFraction = percent / 100;
-    if (bufferedByteCount < minimumByteCount) return;
-    stream.pause();
-    notifyConsumer();
   });
   stream.on('end', () => {
     isEnded = true;
-    notifyConsumer();
   });
   stream.on('error', (error) => {
     streamError = error;
     isEnded = true;
-    notifyConsumer();
   });
 
   while (!isEnded || bufferedParts.length > 0) {
-    if (!isEnded) {
-      await new Promise<void>((resolve) => {
-        notifyConsumer = resolve;
-        stream.resume();
-      });
-    }
+    const deadline = performance.now() + MAXIMUM_RUN_DURATION_MS;
+    stream.resume();
+    do {
+      await new Promise<void>((resolve) => setImmediate(resolve));
+    } while (!isEnded && bufferedByteCount < chunkByteCount && performance.now() < deadline);
+    stream.pause();
     bufferedByteCount = 0;
     yield { bytes: concatBytes(...bufferedParts.splice(0)), completedFraction };
   }

@@ -24,7 +24,7 @@ const DIRECTORY_RECORD = {
 const LOCAL_HEADER = { byteCount: 30, nameLength: 26, extraLength: 28 };
 
 /** The central directory, the end record and any comment must fit in this many bytes at the end of the file. */
-const MAXIMUM_TAIL_BYTE_COUNT = 256_000;
+const MAXIMUM_TAIL_BYTE_COUNT = 512_000;
 
 function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

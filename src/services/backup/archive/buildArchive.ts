@@ -55,5 +55,7 @@ export async function* buildArchive(
   };
   archive.file(MANIFEST_FILE_NAME, new TextEncoder().encode(JSON.stringify(manifest)));
   const stream = archive.generateInternalStream(ZIP_OPTIONS);
-  for await (const { bytes } of iterateZipStream(stream, OUTPUT_CHUNK_BYTE_COUNT)) yield bytes;
+  for await (const { bytes } of iterateZipStream(stream, OUTPUT_CHUNK_BYTE_COUNT)) {
+    if (bytes.length > 0) yield bytes;
+  }
 }
