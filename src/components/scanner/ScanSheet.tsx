@@ -3,7 +3,7 @@ import { Sheet } from '@/ui/sheets/Sheet';
 
 import { ProductScanner } from './ProductScanner';
 
-const CAMERA_HEIGHT = 220;
+const CAMERA_HEIGHT = 180;
 
 /** Scans one product barcode and closes. */
 export function ScanSheet({ onScan, onClose }: { onScan: (code: string) => unknown; onClose: () => void }) {

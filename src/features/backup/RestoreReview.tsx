@@ -53,13 +53,12 @@ export function RestoreReview({
       <ScrollContent>
         {replacedData && <ReplacedDataNotice {...replacedData} />}
         <CenteredStatus icon={Store} tone="green" title={summary.businessName} message={counts} />
-        <Text variant="secondary">
-          {replacedData ? t('backup.restore.safetyCopyHint') : t('backup.restore.laterRecordsHint')}
-        </Text>
+        {replacedData && <Text variant="secondary">{t('backup.restore.safetyCopyHint')}</Text>}
         <RowGroup>
           <ValueRow label={t('backup.restore.savedAt')} value={formatDateTime(savedAt)} />
           <ValueRow label={t('backup.restore.sales')} value={formatInteger(summary.saleCount)} />
         </RowGroup>
+        {!replacedData && <Text variant="secondary">{t('backup.restore.laterRecordsHint')}</Text>}
       </ScrollContent>
       <ScreenFooter>
         <Button

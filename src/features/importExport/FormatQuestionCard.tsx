@@ -51,7 +51,7 @@ export function FormatQuestionCard({ question, selectedAnswer, onAnswer }: Forma
             )
           }
           title={t(`importExport.answers.${answer}`)}
-          value={value === null ? undefined : formatValue(value)}
+          subtitle={value === null ? undefined : formatValue(value)}
           onPress={() => onAnswer(answer)}
         />
       ))}

@@ -98,7 +98,6 @@ export function Register() {
             value={query}
             onChange={setQuery}
             onCode={addTypedCode}
-
             trailing={
               <IconButton
                 variant="primary"

@@ -10,7 +10,7 @@ interface ZipChunk {
 const MAXIMUM_RUN_DURATION_MS = 20;
 
 /**
- * Yields the output of stream whenever it reaches chunkByteCount or the stream has run for a while, so a
+ * Yields the output of stream whenever it reaches chunkByteCount or MAXIMUM_RUN_DURATION_MS elapses, so a
  * chunk may be empty. The stream is paused while the consumer holds a chunk: jszip schedules its steps with
  * setImmediate, which in React Native does not yield the thread.
  */

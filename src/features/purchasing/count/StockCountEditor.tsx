@@ -25,12 +25,7 @@ export function StockCountEditor({ progress }: { progress: StockCountProgress })
 
   return (
     <>
-      <ProductEntry
-        canCreateProduct
-
-        onAddQuantity={addQuantity}
-        onSelectProduct={selectProduct}
-      >
+      <ProductEntry canCreateProduct onAddQuantity={addQuantity} onSelectProduct={selectProduct}>
         <ScreenToolbar>
           <SegmentedControl
             label={t('purchasing.count.title')}

@@ -52,7 +52,6 @@ export function DeliveryDraftEditor({ documentType, draft, onContinue }: Deliver
     <>
       <ProductEntry
         canCreateProduct={documentType === 'delivery'}
-
         onAddQuantity={(scan) => addQuantity({ ...scan, draftId })}
         onSelectProduct={(product) => openNewLine(product.id)}
       >

@@ -73,12 +73,7 @@ export function DeliveryDraftScreen({
       <QueryView query={draftQuery}>
         {(draft) => (
           <>
-            <DeliveryDraftEditor
-              documentType={documentType}
-              draft={draft}
-
-              onContinue={openConfirmation}
-            />
+            <DeliveryDraftEditor documentType={documentType} draft={draft} onContinue={openConfirmation} />
             {isConfirming && hasLines && (
               <DeliveryConfirmSheet
                 documentType={documentType}

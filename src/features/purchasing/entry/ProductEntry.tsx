@@ -82,7 +82,6 @@ export function ProductEntry({ children, ...scanOptions }: ProductEntryProps) {
           value={query}
           onChange={setQuery}
           onCode={submitTypedCode}
-
           trailing={cameraButton}
         />
         {isCameraVisible && <ProductScanner onScan={handleScan} caption={caption} isPaused={isSheetOpen} />}
