@@ -9,7 +9,7 @@ import { createLocalization, type Localization } from '@/i18n/createLocalization
 import { DEMO_CURRENCIES, selectDemoName } from '@dev/demo/demoCatalog';
 import type { DemoShopOptions } from '@dev/DevControls';
 
-const BUNDLING_TIMEOUT_MS = 300_000;
+const BUNDLING_TIMEOUT_MS = 600_000;
 const STARTUP_TIMEOUT_MS = 60_000;
 
 type Role = Parameters<Page['getByRole']>[0];
