@@ -48,8 +48,7 @@ function useFigureWidths(table: ReportTable, columns: ReportColumn[]) {
   const localization = useLocalization();
   const { secondary, label } = TEXT_VARIANTS;
   const fontSize = secondary.fontSize * Math.min(useWindowDimensions().fontScale, secondary.maximumScale);
-  // The larger scale leaves room for a sort arrow.
-  const headingFontScale = table.isSortable ? 1 : label.fontSize / secondary.fontSize;
+  const headingFontScale = label.fontSize / secondary.fontSize;
   return useMemo(() => {
     const rows = listTableRows(table);
     return columns.map((column) => ({
