@@ -16,7 +16,12 @@ interface StockFilterChipsProps {
 export function StockFilterChips({ criteria, onChange }: StockFilterChipsProps) {
   const { t, formatInteger } = useLocalization();
   const { categoryId } = criteria;
-  const { data: counts } = useServiceQuery(getStockFilterCounts, categoryId ? { categoryId } : {});
+  // The catalog's counts keep the chips' widths while a category's counts load.
+  const { data: catalogCounts } = useServiceQuery(getStockFilterCounts, {});
+  const { data: counts = catalogCounts } = useServiceQuery(
+    getStockFilterCounts,
+    categoryId ? { categoryId } : {},
+  );
 
   function describeFilter(filter: StockFilter) {
     const label = t(`stock.filters.${filter}`);
